@@ -1,0 +1,32 @@
+import { format } from 'date-fns/format';
+import { dayOf, shiftDay, timeOfDay, wallDate, weekOf, type Day } from './calendar';
+
+const sameYear = (a: Day, b: Day) => a.slice(0, 4) === b.slice(0, 4);
+
+export function formatDay(day: Day, pattern: string): string {
+  return format(wallDate(day), pattern);
+}
+
+/** `12 Nov`, with the year when it is not this one. */
+export function shortDate(day: Day, today: Day): string {
+  return formatDay(day, sameYear(day, today) ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** `Today`, `Yesterday` or `Tue 5 Jan`. */
+export function dayLabel(stamp: string, today: Day): string {
+  const day = dayOf(stamp);
+  if (day === today) return 'Today';
+  if (day === shiftDay(today, -1)) return 'Yesterday';
+  return `${formatDay(day, 'EEE')} ${shortDate(day, today)}`;
+}
+
+export function momentLabel(stamp: string, today: Day): string {
+  return `${dayLabel(stamp, today)}, ${timeOfDay(stamp)}`;
+}
+
+export function weekLabel(monday: Day, today: Day): string {
+  const thisWeek = weekOf(today);
+  if (monday === thisWeek) return 'This week';
+  if (monday === shiftDay(thisWeek, -7)) return 'Last week';
+  return `${formatDay(monday, 'd MMM')} – ${shortDate(shiftDay(monday, 6), today)}`;
+}
