@@ -1,0 +1,107 @@
+import { BENCHMARK, type BenchmarkId } from '@/rowing/benchmarks';
+import { stampAt } from '@/rowing/calendar';
+import type { FigureField } from '@/rowing/figures';
+import type { Piece, PieceType, Source } from '@/rowing/piece';
+import { RESULT_MEASURE, type Measure, type Stretch } from '@/rowing/stretch';
+import {
+  emptyRow,
+  enteredIn,
+  PIECE_ROW,
+  savedRow,
+  SET_ROW,
+  valueIn,
+  withText,
+  withValue,
+  type Row,
+} from './row';
+
+/** A piece as typed so far. It is plain data, so it can be stored and opened again. */
+export interface Draft {
+  /** Fixed when the editor opens, so saving twice makes one piece. */
+  pieceId: string;
+  source: Source;
+  type: PieceType;
+  benchmarkId: BenchmarkId | null;
+  startedAt: string;
+  /** What "Now" means in this editor. */
+  openedAt: string;
+  notes: string;
+  piece: Row;
+  /** The figure that a chip filled in, which the next chip takes out again. */
+  prefill: Stretch | null;
+  /** True while the time is the timer's own and the rower has not confirmed it. */
+  stopwatch: boolean;
+  set: Row;
+  /** Whether the set builder's work is meters or time. */
+  work: Measure;
+  /** The column in which the rower types each rep's result. */
+  column: FigureField;
+  reps: Row[];
+}
+
+export function blankDraft(pieceId: string, now: number): Draft {
+  const openedAt = stampAt(now);
+  return {
+    pieceId,
+    source: 'manual',
+    type: 'steady',
+    benchmarkId: null,
+    startedAt: openedAt,
+    openedAt,
+    notes: '',
+    piece: emptyRow(PIECE_ROW),
+    prefill: null,
+    stopwatch: false,
+    set: emptyRow(SET_ROW),
+    work: 'distance',
+    column: 'time',
+    reps: [],
+  };
+}
+
+export function draftOfPiece(piece: Piece, now: number): Draft {
+  const { source, type, benchmarkId, startedAt, notes } = piece;
+  const extras = { rate: piece.strokeRate, heartRate: piece.avgHr, drag: piece.dragFactor };
+  const row = savedRow(PIECE_ROW, piece, extras);
+  return { ...blankDraft(piece.id, now), source, type, benchmarkId, startedAt, notes, piece: row };
+}
+
+export function rowOf(draft: Draft, key: string): Row | undefined {
+  if (key === PIECE_ROW) return draft.piece;
+  return key === SET_ROW ? draft.set : draft.reps.find((rep) => rep.key === key);
+}
+
+export function withRow(draft: Draft, row: Row): Draft {
+  if (rowOf(draft, row.key) === row) return draft;
+  if (row.key === PIECE_ROW) return { ...draft, piece: row };
+  if (row.key === SET_ROW) return { ...draft, set: row };
+  return { ...draft, reps: draft.reps.map((rep) => (rep.key === row.key ? row : rep)) };
+}
+
+/** An imported interval workout has totals in place of reps, until the rower adds them. */
+export function hasReps(draft: Draft): boolean {
+  return draft.type === 'intervals' && (draft.source !== 'import' || draft.reps.length > 0);
+}
+
+export function hasText(draft: Draft): boolean {
+  const rows = [draft.piece, draft.set, ...draft.reps];
+  return draft.notes !== '' || rows.some((row) => Object.values(row.texts).some(Boolean));
+}
+
+/** Fills in a distance or duration and keeps the result that the rower has typed. */
+export function prefill(draft: Draft, stretch: Stretch): Draft {
+  const earlier = draft.prefill;
+  let { piece } = draft;
+  if (earlier && valueIn(piece, earlier.kind) === earlier.value) {
+    piece = withText(piece, earlier.kind, '');
+  }
+  piece = withValue({ ...piece, hints: {} }, stretch.kind, stretch.value);
+  if (enteredIn(piece).length > 2) piece = withText(piece, 'split', '');
+  const stopwatch = draft.stopwatch && stretch.kind === 'distance';
+  return { ...draft, piece, stopwatch, prefill: stretch, column: RESULT_MEASURE[stretch.kind] };
+}
+
+export function pickBenchmark(draft: Draft, benchmarkId: BenchmarkId): Draft {
+  const { kind, value } = BENCHMARK[benchmarkId];
+  return { ...prefill(draft, { kind, value }), type: 'test', benchmarkId };
+}
