@@ -1,0 +1,30 @@
+import type { LogRecord } from '@/rowing/record';
+import type { Services } from '@/services';
+import { commit } from '@/state/commit';
+import { openLogbook } from '@/state/logbook';
+import type { DeviceData } from '@/storage/deviceSchema';
+import { memoryStorage } from './memoryStorage';
+
+/** A phone with no screen, for tests and commands. */
+export function headlessServices(given: Partial<Services> = {}): Services {
+  return {
+    storage: memoryStorage(),
+    newId: () => crypto.randomUUID(),
+    now: () => Date.now(),
+    DatePicker: () => null,
+    ...given,
+  };
+}
+
+/** The keys and values that the app stores for these records. */
+export async function storedValues(
+  records: readonly LogRecord[],
+  device: Partial<DeviceData> = {},
+) {
+  const storage = memoryStorage();
+  const book = await openLogbook(headlessServices({ storage }));
+  commit(book, records, 'restore');
+  book.setState(device);
+  await book.flush();
+  return storage.values;
+}

@@ -1,0 +1,30 @@
+import { dayAt, shiftDay, wallDate } from '@/rowing/calendar';
+import type { Logbook } from './logbook';
+
+/** Something that keeps working beside the screens for as long as the app is open. */
+export interface Follower {
+  /** Called at launch and each time the app returns to the foreground. */
+  wake(): void;
+  stop(): void;
+}
+
+function followCalendar(book: Logbook): Follower {
+  let midnight: ReturnType<typeof setTimeout> | undefined;
+  const stop = () => clearTimeout(midnight);
+  function wake() {
+    const now = book.services.now();
+    const today = dayAt(now);
+    if (today !== book.getState().today) book.setState({ today });
+    stop();
+    midnight = setTimeout(wake, wallDate(shiftDay(today, 1)).getTime() - now);
+  }
+  return { wake, stop };
+}
+
+export function follow(book: Logbook): Follower {
+  const followers = [followCalendar].map((start) => start(book));
+  return {
+    wake: () => followers.forEach((follower) => follower.wake()),
+    stop: () => followers.forEach((follower) => follower.stop()),
+  };
+}
