@@ -1,0 +1,5 @@
+import { Gone } from '@/components/shell/Gone';
+
+export default function NotFoundRoute() {
+  return <Gone what="page" />;
+}

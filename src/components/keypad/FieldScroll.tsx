@@ -1,0 +1,75 @@
+import { createContext, use, useEffect, useRef, type ReactNode, type RefObject } from 'react';
+import { StyleSheet, View, type ScrollView, type ViewProps } from 'react-native';
+import { ScreenScroll } from '@/components/ui/Screen';
+import { space } from '@/theme';
+
+type Target = RefObject<View | null>;
+
+/** Keeps a target in view until the returned function is called. */
+const FollowContext = createContext<((target: Target) => () => void) | null>(null);
+
+function edgesOf(target: Target) {
+  return new Promise<{ top: number; bottom: number }>((resolve) =>
+    target.current?.measureInWindow((_x, top, _width, height) =>
+      resolve({ top, bottom: top + height }),
+    ),
+  );
+}
+
+/** Scrolls a form so that its active `InView` parts stay above the keypad or the keyboard. */
+export function FieldScroll({ children }: { children: ReactNode }) {
+  const frame = useRef<View>(null);
+  const origin = useRef<View>(null);
+  const scroll = useRef<ScrollView>(null);
+  const followed = useRef(new Set<Target>());
+
+  async function reveal() {
+    const [room, content, ...parts] = await Promise.all([
+      edgesOf(frame),
+      edgesOf(origin),
+      ...[...followed.current].map(edgesOf),
+    ]);
+    // Where a group does not fit, the smallest part, which is the field itself, has the last word.
+    parts.sort((a, b) => b.bottom - b.top - (a.bottom - a.top));
+    const shift = parts.reduce(
+      (sofar, { top, bottom }) =>
+        Math.min(top - space.sm - room.top, Math.max(bottom + space.sm - room.bottom, sofar)),
+      0,
+    );
+    if (shift !== 0)
+      scroll.current?.scrollTo({ y: room.top - content.top + shift, animated: false });
+  }
+
+  function follow(target: Target) {
+    followed.current.add(target);
+    void reveal();
+    return () => void followed.current.delete(target);
+  }
+
+  return (
+    <View ref={frame} style={styles.frame} onLayout={reveal}>
+      <ScreenScroll ref={scroll} keyboardShouldPersistTaps="always" onContentSizeChange={reveal}>
+        <View ref={origin} collapsable={false} style={styles.origin} />
+        <FollowContext value={follow}>{children}</FollowContext>
+      </ScreenScroll>
+    </View>
+  );
+}
+
+interface InViewProps extends ViewProps {
+  active: boolean;
+  /** Each change of this brings the part back into view, should the rower have scrolled away. */
+  typed?: unknown;
+}
+
+export function InView({ active, typed, ...props }: InViewProps) {
+  const follow = use(FollowContext);
+  const view = useRef<View>(null);
+  useEffect(() => (active ? follow?.(view) : undefined), [active, follow, typed]);
+  return <View {...props} ref={view} collapsable={false} />;
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  origin: { position: 'absolute', top: 0 },
+});

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Line } from '@/components/ui/Line';
+import { Caption, Eyebrow, Text } from '@/components/ui/Text';
+import { usePieces, useToday } from '@/hooks/useLogbook';
+import { totalMeters } from '@/rowing/figures';
+import { metersInWeek } from '@/rowing/weeks';
+import { formatCount, formatMeters } from '@/rowing/wording';
+import { color, growth, space } from '@/theme';
+
+/** This week's meters over the lifetime odometer. */
+export function WeekCard() {
+  const pieces = usePieces();
+  const meters = metersInWeek(pieces, useToday());
+  return (
+    <Card>
+      <Line spread>
+        <View style={styles.week}>
+          <Eyebrow>This week</Eyebrow>
+          <Text face="hero" maxFontSizeMultiplier={growth.tight} testID="log-week">
+            {formatCount(meters)}
+            <Caption> m</Caption>
+          </Text>
+        </View>
+      </Line>
+      <Line spread style={styles.lifetime}>
+        <Eyebrow>Lifetime</Eyebrow>
+        <Text face="heading" testID="log-odometer">
+          {formatMeters(totalMeters(pieces))}
+        </Text>
+      </Line>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: { flexShrink: 1 },
+  lifetime: { borderTopWidth: 1, borderTopColor: color.fill, paddingTop: space.md },
+});

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Confirm } from '@/components/ui/Confirm';
+import { NavBar, Title } from '@/components/ui/Headings';
+import { Line } from '@/components/ui/Line';
+import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { Caption, Eyebrow, Text } from '@/components/ui/Text';
+import { usePieces, useToday } from '@/hooks/useLogbook';
+import { momentLabel } from '@/rowing/dateLabels';
+import { TYPE_LABEL, type Piece, type Source } from '@/rowing/piece';
+import { boardOf, prsHeldBy } from '@/rowing/prs';
+import { formatMeters } from '@/rowing/wording';
+import { PieceFigures } from './PieceFigures';
+
+const SOURCE_LINE: Record<Source, string> = {
+  manual: 'Typed in',
+  timer: 'Rowed with the timer',
+  import: 'Imported from a logbook',
+};
+
+export function PieceDetail({ piece, onDelete }: { piece: Piece; onDelete(): void }) {
+  const today = useToday();
+  const prs = prsHeldBy(piece, boardOf(usePieces()));
+  const [asking, setAsking] = useState(false);
+
+  return (
+    <Screen testID="detail">
+      <NavBar title={TYPE_LABEL[piece.type]}>
+        <Button
+          iconOnly
+          look="bareDestructive"
+          icon="trash-outline"
+          label="Delete"
+          onPress={() => setAsking(true)}
+          testID="detail-delete"
+        />
+      </NavBar>
+      <ScreenScroll>
+        <Title
+          eyebrow={momentLabel(piece.startedAt, today)}
+          title={formatMeters(piece.distanceM)}
+        />
+        {prs.length > 0 && (
+          <Line testID="detail-pr">
+            {prs.map(({ id, label }) => (
+              <Badge key={id} label={`${label} PR`} tone="pr" />
+            ))}
+          </Line>
+        )}
+        <PieceFigures piece={piece} />
+        {piece.notes !== '' && (
+          <Card>
+            <Eyebrow>Notes</Eyebrow>
+            <Text selectable testID="detail-notes">
+              {piece.notes}
+            </Text>
+          </Card>
+        )}
+        <Line>
+          <Button
+            grow
+            label="Edit"
+            onPress={() => router.navigate({ pathname: '/editor', params: { edit: piece.id } })}
+            testID="detail-edit"
+          />
+        </Line>
+        <Caption align="center" testID="detail-source">
+          {SOURCE_LINE[piece.source]}
+        </Caption>
+      </ScreenScroll>
+      {asking && (
+        <Confirm
+          question="Delete this piece?"
+          detail={`Its ${formatMeters(piece.distanceM)} come off your totals. This cannot be undone.`}
+          confirmLabel="Delete"
+          cancelLabel="Keep it"
+          onConfirm={onDelete}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </Screen>
+  );
+}
