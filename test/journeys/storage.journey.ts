@@ -1,0 +1,49 @@
+import { piece } from '../support/pieces';
+import { expect, test } from './app';
+
+test('a failed write says so, keeps the piece and is retried', async ({ app, page }) => {
+  await app.open();
+  await page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    window.mend = () => (Storage.prototype.setItem = setItem);
+    Storage.prototype.setItem = () => {
+      throw new Error('full');
+    };
+  });
+  await app.log('2000', '7:00');
+  await expect(app.at('toast')).toContainText('Could not save');
+  await expect(app.at('log-row')).toHaveCount(1);
+  await app.expectAccessible();
+  await page.evaluate(() => void window.mend());
+  await app.tap('storage-retry');
+  await expect(app.at('storage-unsaved')).toHaveCount(0);
+  await page.reload();
+  await expect(app.at('log-row')).toHaveCount(1);
+});
+
+test('damaged data is reported and newer data is not opened', async ({ app, page }) => {
+  await app.open({ records: [piece(2000, '7:00', { id: 'a' })] });
+  await page.evaluate(() => {
+    localStorage.setItem('per500/v1/log/00', '[{"rec');
+    localStorage.setItem('per500/v99/log/00', '[]');
+  });
+  await page.reload();
+  await expect(app.at('storage-failed')).toContainText('Update Per500');
+  await app.expectAccessible();
+  await page.evaluate(() => localStorage.removeItem('per500/v99/log/00'));
+  await app.tap('storage-retry');
+  await expect(app.at('storage-damaged')).toBeVisible();
+  await expect(app.at('log-row')).toHaveCount(1);
+});
+
+test('the dev panel loads ten years, of which few rows are mounted, and clears them', async ({
+  app,
+}) => {
+  await app.open();
+  await app.tap('dev-open', 'dev-ten-years');
+  await expect(app.at('toast')).toContainText('Loaded 3,000 pieces');
+  await expect(app.at('log-row').first()).toBeVisible();
+  expect(await app.at('log-row').count()).toBeLessThanOrEqual(60);
+  await app.tap('dev-open', 'dev-clear');
+  await expect(app.at('log-empty')).toBeVisible();
+});

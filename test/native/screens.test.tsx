@@ -1,0 +1,65 @@
+import { readdirSync } from 'node:fs';
+import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+import { Shell } from '@/components/shell/Shell';
+import { sampleLog } from '../../dev/sampleLog';
+import { headlessServices, storedValues } from '../../dev/standins/headless';
+import { memoryStorage } from '../../dev/standins/memoryStorage';
+import { DialogPicker } from '../../platform/datePicker/DialogPicker';
+import { WheelPicker } from '../../platform/datePicker/WheelPicker';
+
+const log = sampleLog({ count: 40, days: 60 }, Date.now(), 1);
+const set = log.find(({ type }) => type === 'intervals');
+
+/** Each route's file, an address that opens it, and something that only it shows. */
+const SCREENS = [
+  ['(tabs)/index', '/', 'log-row'],
+  ['(tabs)/prs', '/prs', 'pr-2000m'],
+  ['editor', `/editor?edit=${set.id}`, 'editor-save'],
+  ['piece/[id]', `/piece/${set.id}`, 'detail-edit'],
+  ['benchmark/[id]', '/benchmark/10000m', 'history-row'],
+  ['+not-found', '/nowhere', 'gone'],
+];
+
+async function open(initialUrl) {
+  const services = headlessServices({
+    storage: memoryStorage(await storedValues(log)),
+    DatePicker: Platform.select({ ios: WheelPicker, android: DialogPicker }),
+  });
+  renderRouter('./src/app', {
+    initialUrl,
+    wrapper: ({ children }) => <Shell services={services}>{children}</Shell>,
+  });
+}
+
+async function tap(...ids) {
+  for (const id of ids) fireEvent.press(await screen.findByTestId(id));
+}
+
+test('every route is listed here', () => {
+  const routes = readdirSync('src/app', { recursive: true })
+    .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
+    .map((file) => file.replace('.tsx', '').replaceAll('\\', '/'));
+  expect(SCREENS.map(([route]) => route).sort()).toEqual(routes.sort());
+});
+
+test.each(SCREENS)('%s opens', async (_, address, id) => {
+  await open(address);
+  expect((await screen.findAllByTestId(id))[0]).toBeOnTheScreen();
+});
+
+test("a 2k is logged with the keypad and this phone's date picker", async () => {
+  await open('/');
+  await tap(
+    'log-add',
+    'editor-type-test',
+    'editor-benchmark-2000m',
+    'keypad-6',
+    'keypad-colon',
+    'editor-date',
+  );
+  expect(await screen.findByTestId('date-picker')).toBeOnTheScreen();
+  await tap('date-done', 'editor-save');
+  expect(await screen.findByText('New PR: 2,000 m')).toBeOnTheScreen();
+  expect(await screen.findByTestId('log-odometer')).toBeOnTheScreen();
+});
