@@ -13,11 +13,11 @@ export function shortDate(day: Day, today: Day): string {
 }
 
 /** `Today`, `Yesterday` or `Tue 5 Jan`. */
-export function dayLabel(stamp: string, today: Day): string {
+export function dayLabel(stamp: string, today: Day, { year = true } = {}): string {
   const day = dayOf(stamp);
   if (day === today) return 'Today';
   if (day === shiftDay(today, -1)) return 'Yesterday';
-  return `${formatDay(day, 'EEE')} ${shortDate(day, today)}`;
+  return `${formatDay(day, 'EEE')} ${shortDate(day, year ? today : day)}`;
 }
 
 export function momentLabel(stamp: string, today: Day): string {

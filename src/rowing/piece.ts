@@ -1,4 +1,4 @@
-import type { BenchmarkId } from './benchmarks';
+import { BENCHMARK, matchesBenchmark, type Benchmark, type BenchmarkId } from './benchmarks';
 import { SECOND } from './clock';
 import type { Effort, Figures } from './figures';
 
@@ -68,4 +68,10 @@ export function restTenthsOf(piece: Piece): number {
   if (piece.type !== 'intervals') return 0;
   if (piece.reps.length === 0) return piece.importedSet?.restTenths ?? 0;
   return piece.reps.reduce((sum, rep) => sum + (rep.restSec ?? 0) * SECOND, 0);
+}
+
+/** The benchmark of a test, unless its figures were edited away from it. */
+export function testedBenchmark(piece: Piece): Benchmark | null {
+  const picked = piece.benchmarkId && BENCHMARK[piece.benchmarkId];
+  return picked && matchesBenchmark(piece, picked) ? picked : null;
 }
