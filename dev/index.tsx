@@ -4,8 +4,9 @@ import type { Services } from '@/services';
 import { basics } from '../platform/basics';
 import { DevPanel } from './panel/DevPanel';
 import { BrowserDatePicker } from './standins/BrowserDatePicker';
+import { browserFiles } from './standins/browserFiles';
 
-const services: Services = { ...basics, DatePicker: BrowserDatePicker };
+const services: Services = { ...basics, files: browserFiles, DatePicker: BrowserDatePicker };
 
 registerRootComponent(() => (
   <Root services={services}>

@@ -16,9 +16,14 @@ export interface DatePickerProps {
   onChange(value: Date): void;
 }
 
+export interface Files {
+  shareText(text: string): Promise<void>;
+}
+
 export interface Services {
   storage: KeyValueStorage;
   newId(): string;
   now(): number;
+  files: Files;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -11,6 +11,7 @@ export function headlessServices(given: Partial<Services> = {}): Services {
     storage: memoryStorage(),
     newId: () => crypto.randomUUID(),
     now: () => Date.now(),
+    files: { shareText: async () => {} },
     DatePicker: () => null,
     ...given,
   };

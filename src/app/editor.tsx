@@ -2,18 +2,24 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Editor } from '@/components/editor/Editor';
 import { Gone } from '@/components/shell/Gone';
-import { blankDraft, draftOfPiece } from '@/draft/draft';
 import { useLogbook } from '@/hooks/useLogbook';
-import { pieceIn } from '@/state/pieces';
+import { draftAfter, NEW_DRAFT, openDraft } from '@/state/drafts';
+
+function Drafts({ draftKey }: { draftKey: string }) {
+  const book = useLogbook();
+  const [opened, setOpened] = useState(() => openDraft(book, draftKey));
+  if (!opened) return <Gone what="piece" />;
+  return (
+    <Editor
+      key={opened.draft.pieceId}
+      draftKey={draftKey}
+      opened={opened}
+      onAddAnother={(saved) => setOpened(draftAfter(book, saved))}
+    />
+  );
+}
 
 export default function EditorRoute() {
-  const { edit } = useLocalSearchParams<{ edit?: string }>();
-  const { getState, services } = useLogbook();
-  const [original] = useState(() => (edit ? pieceIn(getState(), edit) : undefined));
-  const [opened] = useState(() =>
-    original
-      ? draftOfPiece(original, services.now())
-      : blankDraft(services.newId(), services.now()),
-  );
-  return edit && !original ? <Gone what="piece" /> : <Editor opened={opened} original={original} />;
+  const { draft = NEW_DRAFT } = useLocalSearchParams<{ draft?: string }>();
+  return <Drafts key={draft} draftKey={draft} />;
 }

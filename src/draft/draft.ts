@@ -1,15 +1,16 @@
 import { BENCHMARK, type BenchmarkId } from '@/rowing/benchmarks';
 import { stampAt } from '@/rowing/calendar';
-import type { FigureField } from '@/rowing/figures';
-import type { Piece, PieceType, Source } from '@/rowing/piece';
+import type { FigureField, Figures } from '@/rowing/figures';
+import type { PieceType, Source } from '@/rowing/piece';
+import { remember } from '@/rowing/remember';
 import { RESULT_MEASURE, type Measure, type Stretch } from '@/rowing/stretch';
 import {
   emptyRow,
   enteredIn,
   PIECE_ROW,
-  savedRow,
   SET_ROW,
   valueIn,
+  valuesOf,
   withText,
   withValue,
   type Row,
@@ -34,8 +35,8 @@ export interface Draft {
   set: Row;
   /** Whether the set builder's work is meters or time. */
   work: Measure;
-  /** The column in which the rower types each rep's result. */
-  column: FigureField;
+  /** The rower types splits as results, in place of times or meters. */
+  bySplit: boolean;
   reps: Row[];
 }
 
@@ -54,21 +55,20 @@ export function blankDraft(pieceId: string, now: number): Draft {
     stopwatch: false,
     set: emptyRow(SET_ROW),
     work: 'distance',
-    column: 'time',
+    bySplit: false,
     reps: [],
   };
 }
 
-export function draftOfPiece(piece: Piece, now: number): Draft {
-  const { source, type, benchmarkId, startedAt, notes } = piece;
-  const extras = { rate: piece.strokeRate, heartRate: piece.avgHr, drag: piece.dragFactor };
-  const row = savedRow(PIECE_ROW, piece, extras);
-  return { ...blankDraft(piece.id, now), source, type, benchmarkId, startedAt, notes, piece: row };
+const indexesOf = remember((reps: Row[]) => new Map(reps.map(({ key }, index) => [key, index])));
+
+export function repIndex(draft: Draft, key: string): number {
+  return indexesOf(draft.reps).get(key) ?? -1;
 }
 
 export function rowOf(draft: Draft, key: string): Row | undefined {
   if (key === PIECE_ROW) return draft.piece;
-  return key === SET_ROW ? draft.set : draft.reps.find((rep) => rep.key === key);
+  return key === SET_ROW ? draft.set : draft.reps[repIndex(draft, key)];
 }
 
 export function withRow(draft: Draft, row: Row): Draft {
@@ -83,25 +83,29 @@ export function hasReps(draft: Draft): boolean {
   return draft.type === 'intervals' && (draft.source !== 'import' || draft.reps.length > 0);
 }
 
+export function resultColumn({ bySplit }: Draft, work: Measure): FigureField {
+  return bySplit ? 'split' : RESULT_MEASURE[work];
+}
+
 export function hasText(draft: Draft): boolean {
   const rows = [draft.piece, draft.set, ...draft.reps];
   return draft.notes !== '' || rows.some((row) => Object.values(row.texts).some(Boolean));
 }
 
 /** Fills in a distance or duration and keeps the result that the rower has typed. */
-export function prefill(draft: Draft, stretch: Stretch): Draft {
+export function prefill(draft: Draft, stretch: Stretch, last?: Figures): Draft {
   const earlier = draft.prefill;
   let { piece } = draft;
   if (earlier && valueIn(piece, earlier.kind) === earlier.value) {
     piece = withText(piece, earlier.kind, '');
   }
-  piece = withValue({ ...piece, hints: {} }, stretch.kind, stretch.value);
+  piece = withValue({ ...piece, hints: last ? valuesOf(last) : {} }, stretch.kind, stretch.value);
   if (enteredIn(piece).length > 2) piece = withText(piece, 'split', '');
   const stopwatch = draft.stopwatch && stretch.kind === 'distance';
-  return { ...draft, piece, stopwatch, prefill: stretch, column: RESULT_MEASURE[stretch.kind] };
+  return { ...draft, piece, stopwatch, prefill: stretch };
 }
 
-export function pickBenchmark(draft: Draft, benchmarkId: BenchmarkId): Draft {
+export function pickBenchmark(draft: Draft, benchmarkId: BenchmarkId, last?: Figures): Draft {
   const { kind, value } = BENCHMARK[benchmarkId];
-  return { ...prefill(draft, { kind, value }), type: 'test', benchmarkId };
+  return { ...prefill(draft, { kind, value }, last), type: 'test', benchmarkId };
 }

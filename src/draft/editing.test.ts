@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 import { newEditing, press } from '../../test/support/editing';
 import { NOW, piece } from '../../test/support/pieces';
-import { draftOfPiece, pickBenchmark } from './draft';
+import { pickBenchmark } from './draft';
 import { focusOn, reshape, startEditing, typeIn } from './editing';
 import { shownProblems, viewOf } from './fieldView';
+import { draftOfPiece } from './fromPiece';
 import { missedBenchmark, notesFault, startFault } from './problems';
 import { planSave } from './saving';
 

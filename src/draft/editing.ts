@@ -1,6 +1,7 @@
 import { rowOf, withRow, type Draft } from './draft';
 import { nextPlace, samePlace } from './focus';
-import { calculatedIn, textIn, tidied, withText, type Place, type Row } from './row';
+import { fill, resizeSet, spreadSet, withReps } from './reps';
+import { calculatedIn, isFigureField, textIn, tidied, withText, type Place, type Row } from './row';
 import { pressKey } from './typing';
 
 /** A draft and where the rower is in it. */
@@ -24,7 +25,10 @@ export function lockedIn(draft: Draft, row: Row) {
 
 function leaveField({ draft, focus }: Editing): Draft {
   const row = focus && rowOf(draft, focus.row);
-  return row ? withRow(draft, tidied(row, focus.field)) : draft;
+  if (!row) return draft;
+  const left = withRow(draft, tidied(row, focus.field));
+  // Not on each key: on the way to 20, the 2 would drop every rep after the second.
+  return focus.field === 'count' ? resizeSet(left) : left;
 }
 
 export function focusOn(editing: Editing, focus: Place | null): Editing {
@@ -43,7 +47,11 @@ export function reshape(editing: Editing, change: (draft: Draft) => Draft): Edit
 }
 
 function withTyped(draft: Draft, row: Row, { field }: Place, text: string): Draft {
-  return withRow(draft, withText(row, field, text));
+  const typed = withRow(draft, withText(row, field, text));
+  if (row === draft.piece) return typed;
+  if (row === draft.set) return field === 'count' ? typed : spreadSet(typed, field);
+  if (field === draft.work || field === 'rest') return withReps(typed, typed.reps);
+  return isFigureField(field) ? { ...typed, bySplit: field === 'split' } : typed;
 }
 
 export function typeIn(editing: Editing, place: Place, text: string): Editing {
@@ -62,4 +70,9 @@ export function keyIn(editing: Editing, key: string): Editing {
   const { draft, focus, selected } = editing;
   const row = focus && rowOf(draft, focus.row);
   return row ? typeIn(editing, focus, pressKey(textIn(row, focus.field), key, selected)) : editing;
+}
+
+export function fillDown(editing: Editing): Editing {
+  const { draft, focus } = editing;
+  return focus ? goNext({ ...editing, draft: fill(draft, focus) }) : editing;
 }

@@ -6,7 +6,15 @@ import { lockedIn, type Editing } from './editing';
 import { FIELDS } from './fields';
 import { samePlace } from './focus';
 import { problemsIn } from './problems';
-import { emptyRow, isFigureField, soundFigures, textIn, type Place, type Problem } from './row';
+import {
+  emptyRow,
+  isFigureField,
+  SET_ROW,
+  soundFigures,
+  textIn,
+  type Place,
+  type Problem,
+} from './row';
 
 /** A half-typed figure is not wrong yet, so its problems wait until the rower leaves it. */
 export function shownProblems(
@@ -16,9 +24,9 @@ export function shownProblems(
   const row = rowOf(draft, key);
   const typing = selected ? null : focus;
   if (!row) return [];
-  return problemsIn(draft, row).filter((problem) => {
-    if (problem.cause === 'missing') return refused;
-    if (typing?.row !== key) return true;
+  return problemsIn(draft, row, refused).filter((problem) => {
+    // The builder writes to every rep as it is typed in.
+    if (typing?.row !== key) return typing?.row !== SET_ROW;
     return problem.cause === 'typed'
       ? problem.field !== typing.field
       : !isFigureField(typing.field);

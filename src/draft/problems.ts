@@ -1,17 +1,50 @@
 import { BENCHMARK, BENCHMARKS, matchesBenchmark } from '@/rowing/benchmarks';
-import { MAX_NOTES } from '@/rowing/limits';
+import { totalsOf } from '@/rowing/figures';
+import { LIMITS, MAX_NOTES } from '@/rowing/limits';
 import type { Piece } from '@/rowing/piece';
-import { formatStretch } from '@/rowing/stretch';
+import { remember } from '@/rowing/remember';
+import { formatStretch, type Measure } from '@/rowing/stretch';
 import { formatCount } from '@/rowing/wording';
-import type { Draft } from './draft';
-import { rowProblems, soundFigures, type Problem, type Row } from './row';
+import { hasReps, type Draft } from './draft';
+import {
+  calculatedFault,
+  isFigureField,
+  needsValue,
+  rowProblems,
+  SET_ROW,
+  soundFigures,
+  typedProblems,
+  type Problem,
+  type Row,
+} from './row';
 
-export function problemsIn(_draft: Draft, row: Row): Problem[] {
-  return rowProblems(row);
+/** What is wrong with the set as a whole. It stands at the builder, once Save is tapped. */
+const setProblems = remember((draft: Draft): Problem[] => {
+  const rowed = draft.reps.filter((rep) => !needsValue(rep));
+  const reps = rowed.flatMap((rep) => soundFigures(rep) ?? []);
+  if (reps.length < rowed.length) return [];
+  const totalFault = (field: Measure) =>
+    calculatedFault(draft.piece, totalsOf(reps), field, `Total ${field}`);
+  const message =
+    reps.length < LIMITS.count.min
+      ? 'Intervals need at least two reps with a result.'
+      : (totalFault('distance') ?? totalFault('time'));
+  return message ? [{ row: SET_ROW, field: 'count', cause: 'missing', message }] : [];
+});
+
+/** `missing` adds what the rower has yet to type, which is only a problem on Save. */
+export function problemsIn(draft: Draft, row: Row, missing: boolean): Problem[] {
+  if (row === draft.set) return [...typedProblems(row), ...(missing ? setProblems(draft) : [])];
+  const isPiece = row === draft.piece;
+  if (isPiece && hasReps(draft))
+    return typedProblems(row).filter(({ field }) => !isFigureField(field));
+  // A rep without its result is no problem: Save offers to drop it.
+  return rowProblems(row).filter(({ cause }) => cause !== 'missing' || (missing && isPiece));
 }
 
 export function problemsOf(draft: Draft): Problem[] {
-  return problemsIn(draft, draft.piece);
+  const rows = hasReps(draft) ? [draft.set, ...draft.reps, draft.piece] : [draft.piece];
+  return rows.flatMap((row) => problemsIn(draft, row, true));
 }
 
 export function startFault(startedAt: string, now: number) {

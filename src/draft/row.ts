@@ -2,7 +2,7 @@ import { FIGURE_FIELDS, figureOf, solve, type FigureField, type Figures } from '
 import { LIMITS, REP_LIMITS, within } from '@/rowing/limits';
 import { remember } from '@/rowing/remember';
 import { faultOf, FIELD_NAMES, FIELDS, rangeMessage, type Fault, type FieldName } from './fields';
-import { textOf, tidy } from './typing';
+import { textOf } from './typing';
 
 export type Texts = Partial<Record<FieldName, string>>;
 export type Values = Partial<Record<FieldName, number | null>>;
@@ -64,9 +64,9 @@ export function withValue(row: Row, field: FieldName, value: number | null | und
   return withText(row, field, textOf(FIELDS[field].notation, value));
 }
 
-export function enteredIn(row: Row): FigureField[] {
-  return FIGURE_FIELDS.filter((field) => textIn(row, field) !== '');
-}
+export const enteredIn = remember((row: Row): FigureField[] =>
+  FIGURE_FIELDS.filter((field) => textIn(row, field) !== ''),
+);
 
 /** Once two figures are entered, the third is calculated and read-only. */
 export function calculatedIn(row: Row): FigureField | undefined {
@@ -76,7 +76,7 @@ export function calculatedIn(row: Row): FigureField | undefined {
 
 export const needsValue = (row: Row) => enteredIn(row).length < 2;
 
-export function figuresIn(row: Row): Figures | null {
+function figuresIn(row: Row): Figures | null {
   return solve({
     distance: valueIn(row, 'distance'),
     time: valueIn(row, 'time'),
@@ -93,25 +93,34 @@ function typedFault(row: Row, field: FieldName): Fault | null {
   return value !== null && value === row.saved[field] ? null : fault;
 }
 
+export function soundValue(row: Row, field: FieldName): number | null {
+  return typedFault(row, field) ? null : valueIn(row, field);
+}
+
 /** Writes a field out in full, unless it has a fault: then it stays as typed. */
 export function tidied(row: Row, field: FieldName): Row {
-  if (typedFault(row, field)) return row;
-  return withText(row, field, tidy(FIELDS[field].notation, textIn(row, field)));
+  const value = soundValue(row, field);
+  return value === null ? row : withValue(row, field, value);
 }
 
-export function typedProblems(row: Row): Problem[] {
-  return FIELD_NAMES.flatMap((field) => {
+export const typedProblems = remember((row: Row): Problem[] =>
+  FIELD_NAMES.flatMap((field) => {
     const fault = typedFault(row, field);
     return fault ? [{ ...fault, row: row.key, field, cause: 'typed' as const }] : [];
-  });
-}
+  }),
+);
 
 /** The message for a figure that was worked out and lies outside its limits. */
-export function calculatedFault(row: Row, figures: Figures, field: FigureField): string | null {
+export function calculatedFault(
+  row: Row,
+  figures: Figures,
+  field: FigureField,
+  label = FIELDS[field].label,
+): string | null {
   const value = figureOf(figures, field);
   const limit = limitsOf(row)[field];
   if (within(value, limit) || value === row.saved[field]) return null;
-  const spec = FIELDS[field];
+  const spec = { ...FIELDS[field], label };
   return `${rangeMessage(spec, limit)} These figures give ${spec.notation.write(value)}.`;
 }
 
@@ -135,6 +144,6 @@ export const rowProblems = remember((row: Row): Problem[] => {
 });
 
 /** The row's figures once they are within their limits, for live summaries. */
-export function soundFigures(row: Row): Figures | null {
-  return rowProblems(row).some(({ field }) => isFigureField(field)) ? null : figuresIn(row);
-}
+export const soundFigures = remember((row: Row): Figures | null =>
+  rowProblems(row).some(({ field }) => isFigureField(field)) ? null : figuresIn(row),
+);

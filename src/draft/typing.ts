@@ -25,8 +25,3 @@ export function retype(notation: Notation, text: string, edited: string): string
 export function textOf(notation: Notation, value: number | null | undefined): string {
   return value === null || value === undefined ? '' : notation.write(value).replaceAll(',', '');
 }
-
-/** Writes readable text out in full, for when the rower leaves its field. */
-export function tidy(notation: Notation, text: string): string {
-  return textOf(notation, notation.read(text)) || text;
-}

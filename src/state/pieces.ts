@@ -2,12 +2,13 @@ import { formatTime } from '@/rowing/clock';
 import type { Piece } from '@/rowing/piece';
 import { boardOf, newPrs, type NewPr } from '@/rowing/prs';
 import { tombstoneOf } from '@/rowing/record';
+import { shareText } from '@/rowing/shareText';
 import { formatResult, formatResultGap } from '@/rowing/stretch';
 import { dotted, formatMeters } from '@/rowing/wording';
 import { entryIn } from '@/storage/shards';
 import { commit } from './commit';
 import type { Logbook, LogbookState, Toast } from './logbook';
-import { flushAndReport } from './toast';
+import { flushAndReport, showToast } from './toast';
 
 export function pieceIn(state: LogbookState, id: string): Piece | undefined {
   const record = entryIn(state.shards, id)?.record;
@@ -38,4 +39,10 @@ export function savePiece(book: Logbook, piece: Piece): Promise<boolean> {
 export function deletePiece(book: Logbook, piece: Piece): Promise<boolean> {
   commit(book, [tombstoneOf(piece)], 'rower');
   return flushAndReport(book, { tone: 'plain', title: 'Piece deleted' });
+}
+
+export function sharePiece(book: Logbook, piece: Piece): Promise<void> {
+  return book.services.files
+    .shareText(shareText(piece))
+    .catch(() => showToast(book, { tone: 'error', title: 'Could not share the piece' }));
 }

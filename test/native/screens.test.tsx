@@ -15,7 +15,8 @@ const set = log.find(({ type }) => type === 'intervals');
 const SCREENS = [
   ['(tabs)/index', '/', 'log-row'],
   ['(tabs)/prs', '/prs', 'pr-2000m'],
-  ['editor', `/editor?edit=${set.id}`, 'editor-save'],
+  ['editor', `/editor?draft=edit:${set.id}`, 'editor-rep-2-time'],
+  ['workout', '/workout?plan=10000m', 'history-row'],
   ['piece/[id]', `/piece/${set.id}`, 'detail-edit'],
   ['benchmark/[id]', '/benchmark/10000m', 'history-row'],
   ['+not-found', '/nowhere', 'gone'],

@@ -1,73 +1,117 @@
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { FieldScroll } from '@/components/keypad/FieldScroll';
 import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
 import { NavBar } from '@/components/ui/Headings';
 import { Screen } from '@/components/ui/Screen';
-import { Switcher } from '@/components/ui/Switcher';
-import { hasText, type Draft } from '@/draft/draft';
-import { reshape, startEditing } from '@/draft/editing';
-import { planSave } from '@/draft/saving';
+import { hasReps, hasText, type Draft } from '@/draft/draft';
+import { startEditing } from '@/draft/editing';
+import { planSave, unrowedCount } from '@/draft/saving';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useLogbook } from '@/hooks/useLogbook';
-import { TYPE_LABEL, type Piece } from '@/rowing/piece';
-import { savePiece } from '@/state/pieces';
-import { BenchmarkPick, MissedBenchmark } from './BenchmarkPick';
+import type { Piece } from '@/rowing/piece';
+import { plural } from '@/rowing/wording';
+import { closeDraft, keepDraft, saveDraft, type OpenedDraft } from '@/state/drafts';
 import { DraftKeypad } from './DraftKeypad';
+import { EditorForm } from './EditorForm';
 import { EditorContext } from './editorStore';
-import { Extras } from './Extras';
-import { FigureFields } from './PieceFields';
-import { Summary } from './Summary';
+import { FillBar } from './FillBar';
 
-export function Editor({ opened, original }: { opened: Draft; original: Piece | undefined }) {
+interface Props {
+  draftKey: string;
+  opened: OpenedDraft;
+  onAddAnother(saved: Draft): void;
+}
+
+interface Saving {
+  piece: Piece;
+  unrowed: number;
+  another: boolean;
+}
+
+const worthKeeping = (draft: Draft, opened: OpenedDraft) =>
+  (opened.precious || draft !== opened.draft) && hasText(draft);
+
+/** The life of one draft: kept as it is typed, then saved or discarded. */
+export function Editor({ draftKey, opened, onAddAnother }: Props) {
+  const { original } = opened;
   const book = useLogbook();
-  const [store] = useState(() => createStore(() => startEditing(opened)));
-  const type = useStore(store, ({ draft }) => draft.type);
-  const guard = useLeaveGuard(useStore(store, ({ draft }) => draft !== opened && hasText(draft)));
-  const saving = useRef(false);
+  const [store] = useState(() => createStore(() => startEditing(opened.draft)));
+  const byReps = useStore(store, ({ draft }) => hasReps(draft));
+  const guard = useLeaveGuard(useStore(store, ({ draft }) => worthKeeping(draft, opened)));
+  const [asked, setAsked] = useState<Saving | null>(null);
+  const closed = useRef(false);
 
-  async function save() {
-    if (saving.current) return;
+  useEffect(
+    () =>
+      store.subscribe(({ draft }, before) => {
+        if (closed.current || draft === before.draft) return;
+        keepDraft(book, draftKey, worthKeeping(draft, opened) ? draft : null);
+      }),
+    [book, draftKey, opened, store],
+  );
+
+  async function finish({ piece, another }: Saving) {
+    if (closed.current) return;
+    closed.current = true;
+    setAsked(null);
+    await saveDraft(book, draftKey, piece);
+    if (another) onAddAnother(store.getState().draft);
+    else guard.leave(() => router.dismissTo('/'));
+  }
+
+  function save(another: boolean) {
     const { editing, piece } = planSave(store.getState(), original, book.services.now());
-    if (!piece) return store.setState(editing);
-    saving.current = true;
-    await savePiece(book, piece);
-    guard.leave(() => router.dismissTo('/'));
+    const unrowed = unrowedCount(editing.draft);
+    if (!piece) store.setState(editing);
+    else if (unrowed > 0) setAsked({ piece, unrowed, another });
+    else void finish({ piece, unrowed, another });
+  }
+
+  function discard() {
+    closed.current = true;
+    closeDraft(book, draftKey);
+    guard.proceed();
   }
 
   return (
     <EditorContext value={store}>
       <Screen testID="editor">
         <NavBar closes title={original ? 'Edit piece' : 'New piece'}>
-          <Button look="accent" label="Save" onPress={save} testID="editor-save" />
+          <Button look="accent" label="Save" onPress={() => save(false)} testID="editor-save" />
         </NavBar>
         <FieldScroll>
-          <Switcher
-            label="Type"
-            options={TYPE_LABEL}
-            value={type}
-            testID="editor-type"
-            onChange={(next) =>
-              store.setState((editing) => reshape(editing, (draft) => ({ ...draft, type: next })))
-            }
-          />
-          {type === 'test' && <BenchmarkPick />}
-          <FigureFields area="editor" />
-          <MissedBenchmark />
-          <Summary />
-          <Extras original={original} />
+          <EditorForm original={original} />
+          {!original && (
+            <Button
+              label="Save and add another"
+              onPress={() => save(true)}
+              testID="editor-save-another"
+            />
+          )}
         </FieldScroll>
-        <DraftKeypad />
+        <DraftKeypad>{byReps && <FillBar />}</DraftKeypad>
       </Screen>
+      {asked && (
+        <Confirm
+          harmless
+          question={`Drop ${plural(asked.unrowed, 'rep')} with no result?`}
+          detail={`The piece is saved with the ${asked.piece.reps.length} that you rowed.`}
+          confirmLabel="Drop and save"
+          cancelLabel="Keep editing"
+          onConfirm={() => finish(asked)}
+          onCancel={() => setAsked(null)}
+        />
+      )}
       {guard.asking && (
         <Confirm
-          question="Discard what you typed?"
-          detail="It has not been saved."
+          question={original ? 'Discard your changes?' : 'Discard this piece?'}
+          detail="What you typed has not been saved."
           confirmLabel="Discard"
           cancelLabel="Keep editing"
-          onConfirm={guard.proceed}
+          onConfirm={discard}
           onCancel={guard.stay}
         />
       )}

@@ -1,12 +1,16 @@
 import { createContext, use, useEffect, useRef, type ReactNode, type RefObject } from 'react';
-import { StyleSheet, View, type ScrollView, type ViewProps } from 'react-native';
-import { ScreenScroll } from '@/components/ui/Screen';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import Animated, { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
+import { useContentPadding } from '@/components/ui/Screen';
 import { space } from '@/theme';
 
 type Target = RefObject<View | null>;
 
 /** Keeps a target in view until the returned function is called. */
 const FollowContext = createContext<((target: Target) => () => void) | null>(null);
+
+/** Lets a dragged row scroll the form. */
+export const ScrollContext = createContext<AnimatedRef<Animated.ScrollView> | undefined>(undefined);
 
 function edgesOf(target: Target) {
   return new Promise<{ top: number; bottom: number }>((resolve) =>
@@ -20,7 +24,8 @@ function edgesOf(target: Target) {
 export function FieldScroll({ children }: { children: ReactNode }) {
   const frame = useRef<View>(null);
   const origin = useRef<View>(null);
-  const scroll = useRef<ScrollView>(null);
+  const scroll = useAnimatedRef<Animated.ScrollView>();
+  const padding = useContentPadding();
   const followed = useRef(new Set<Target>());
 
   async function reveal() {
@@ -48,10 +53,17 @@ export function FieldScroll({ children }: { children: ReactNode }) {
 
   return (
     <View ref={frame} style={styles.frame} onLayout={reveal}>
-      <ScreenScroll ref={scroll} keyboardShouldPersistTaps="always" onContentSizeChange={reveal}>
+      <Animated.ScrollView
+        ref={scroll}
+        contentContainerStyle={[padding, styles.content]}
+        keyboardShouldPersistTaps="always"
+        onContentSizeChange={reveal}
+      >
         <View ref={origin} collapsable={false} style={styles.origin} />
-        <FollowContext value={follow}>{children}</FollowContext>
-      </ScreenScroll>
+        <ScrollContext value={scroll}>
+          <FollowContext value={follow}>{children}</FollowContext>
+        </ScrollContext>
+      </Animated.ScrollView>
     </View>
   );
 }
@@ -71,5 +83,6 @@ export function InView({ active, typed, ...props }: InViewProps) {
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
+  content: { gap: space.md },
   origin: { position: 'absolute', top: 0 },
 });

@@ -1,12 +1,10 @@
-import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { openEditor } from '@/components/piece/links';
 import { Button } from '@/components/ui/Button';
 import { useLogState } from '@/hooks/useLogbook';
 
 const DOUBLE_TAP_MS = 300;
-
-export const addPiece = () => router.navigate('/editor');
 
 /** It sits where the editor's Save was, so it lets the second half of a double tap go by. */
 export function AddButton() {
@@ -26,7 +24,7 @@ export function AddButton() {
         look="accent"
         icon="add"
         label="Add a piece"
-        onPress={addPiece}
+        onPress={openEditor}
         testID="log-add"
       />
       {deaf && <View collapsable={false} style={StyleSheet.absoluteFill} />}

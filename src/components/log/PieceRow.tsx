@@ -8,6 +8,7 @@ import { dayLabel } from '@/rowing/dateLabels';
 import { TYPE_LABEL, type Piece, type PieceType } from '@/rowing/piece';
 import { boardOf, prsHeldBy } from '@/rowing/prs';
 import { dotted, formatMeters, formatWatts, spoken } from '@/rowing/wording';
+import { workoutName } from '@/rowing/workoutName';
 import type { Tone } from '@/theme';
 
 const TYPE_ICON: Record<PieceType, { name: IconName; tone: Tone }> = {
@@ -20,7 +21,10 @@ export function PieceRow({ piece }: { piece: Piece }) {
   const today = useToday();
   const isPr = useLogState(({ pieces }) => prsHeldBy(piece, boardOf(pieces)).length > 0);
   const title = dotted(formatMeters(piece.distanceM), formatTime(piece.timeTenths));
-  const detail = dayLabel(piece.startedAt, today);
+  const detail = dotted(
+    dayLabel(piece.startedAt, today, { year: false }),
+    piece.type !== 'steady' && workoutName(piece),
+  );
   const split = formatTime(piece.splitTenths);
   const watts = formatWatts(piece.watts);
   return (

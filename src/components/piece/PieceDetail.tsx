@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -8,12 +7,18 @@ import { NavBar, Title } from '@/components/ui/Headings';
 import { Line } from '@/components/ui/Line';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { Caption, Eyebrow, Text } from '@/components/ui/Text';
-import { usePieces, useToday } from '@/hooks/useLogbook';
+import { useLogbook, usePieces, useToday } from '@/hooks/useLogbook';
 import { momentLabel } from '@/rowing/dateLabels';
 import { TYPE_LABEL, type Piece, type Source } from '@/rowing/piece';
 import { boardOf, prsHeldBy } from '@/rowing/prs';
 import { formatMeters } from '@/rowing/wording';
+import { workoutName } from '@/rowing/workoutName';
+import { draftKey } from '@/state/drafts';
+import { sharePiece } from '@/state/pieces';
+import { openEditor } from './links';
 import { PieceFigures } from './PieceFigures';
+import { RepBars } from './RepBars';
+import { Standing } from './Standing';
 
 const SOURCE_LINE: Record<Source, string> = {
   manual: 'Typed in',
@@ -22,6 +27,7 @@ const SOURCE_LINE: Record<Source, string> = {
 };
 
 export function PieceDetail({ piece, onDelete }: { piece: Piece; onDelete(): void }) {
+  const book = useLogbook();
   const today = useToday();
   const prs = prsHeldBy(piece, boardOf(usePieces()));
   const [asking, setAsking] = useState(false);
@@ -29,6 +35,14 @@ export function PieceDetail({ piece, onDelete }: { piece: Piece; onDelete(): voi
   return (
     <Screen testID="detail">
       <NavBar title={TYPE_LABEL[piece.type]}>
+        <Button
+          iconOnly
+          look="bare"
+          icon="share-outline"
+          label="Share"
+          onPress={() => sharePiece(book, piece)}
+          testID="detail-share"
+        />
         <Button
           iconOnly
           look="bareDestructive"
@@ -39,10 +53,7 @@ export function PieceDetail({ piece, onDelete }: { piece: Piece; onDelete(): voi
         />
       </NavBar>
       <ScreenScroll>
-        <Title
-          eyebrow={momentLabel(piece.startedAt, today)}
-          title={formatMeters(piece.distanceM)}
-        />
+        <Title eyebrow={momentLabel(piece.startedAt, today)} title={workoutName(piece)} />
         {prs.length > 0 && (
           <Line testID="detail-pr">
             {prs.map(({ id, label }) => (
@@ -51,6 +62,8 @@ export function PieceDetail({ piece, onDelete }: { piece: Piece; onDelete(): voi
           </Line>
         )}
         <PieceFigures piece={piece} />
+        {piece.type === 'intervals' && <RepBars piece={piece} />}
+        <Standing piece={piece} />
         {piece.notes !== '' && (
           <Card>
             <Eyebrow>Notes</Eyebrow>
@@ -63,8 +76,16 @@ export function PieceDetail({ piece, onDelete }: { piece: Piece; onDelete(): voi
           <Button
             grow
             label="Edit"
-            onPress={() => router.navigate({ pathname: '/editor', params: { edit: piece.id } })}
+            onPress={() => openEditor(draftKey('edit', piece.id))}
             testID="detail-edit"
+          />
+          <Button
+            grow
+            look="accent"
+            icon="refresh"
+            label="Row again"
+            onPress={() => openEditor(draftKey('again', piece.id))}
+            testID="detail-again"
           />
         </Line>
         <Caption align="center" testID="detail-source">

@@ -1,0 +1,14 @@
+import type { Files } from '@/services';
+
+async function download(name: string, text: string) {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text]));
+  link.download = name;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
+/** A browser has no share sheet, so what is shared is downloaded. */
+export const browserFiles: Files = {
+  shareText: (text) => download('per500-piece.txt', text),
+};

@@ -1,0 +1,65 @@
+import { Button } from '@/components/ui/Button';
+import { Switcher } from '@/components/ui/Switcher';
+import { Caption } from '@/components/ui/Text';
+import { hasReps } from '@/draft/draft';
+import { layOutReps } from '@/draft/fromPiece';
+import { needsValue } from '@/draft/row';
+import { TYPE_LABEL, type Piece } from '@/rowing/piece';
+import { formatMeters } from '@/rowing/wording';
+import { BenchmarkPick, MissedBenchmark } from './BenchmarkPick';
+import { useEditing, useEditorActions } from './editorStore';
+import { Extras } from './Extras';
+import { FigureFields } from './PieceFields';
+import { QuickStarts } from './QuickStarts';
+import { RepList } from './RepList';
+import { SetBuilder } from './SetBuilder';
+import { Summary } from './Summary';
+
+export function EditorForm({ original }: { original: Piece | undefined }) {
+  const type = useEditing(({ draft }) => draft.type);
+  const byReps = useEditing(({ draft }) => hasReps(draft));
+  const dropsReps = useEditing(({ draft }) => !hasReps(draft) && !draft.reps.every(needsValue));
+  const { reshape } = useEditorActions();
+
+  return (
+    <>
+      <Switcher
+        label="Type"
+        options={TYPE_LABEL}
+        value={type}
+        onChange={(next) => reshape((draft) => ({ ...draft, type: next }))}
+        testID="editor-type"
+      />
+      {!original && <QuickStarts />}
+      {type === 'test' && <BenchmarkPick />}
+      {byReps ? (
+        <>
+          <SetBuilder />
+          <RepList />
+          {original?.reps.length === 0 && (
+            <Caption tone="amber">
+              The reps' totals replace the {formatMeters(original.distanceM)} that this piece has
+              now.
+            </Caption>
+          )}
+        </>
+      ) : (
+        <FigureFields area="editor" />
+      )}
+      {type === 'intervals' && !byReps && (
+        <Button
+          icon="add"
+          label="Add the reps"
+          onPress={() => reshape((draft) => layOutReps(draft, original))}
+          testID="editor-add-reps"
+        />
+      )}
+      {dropsReps && (
+        <Caption tone="amber">The reps are kept only if you save this as intervals.</Caption>
+      )}
+      <MissedBenchmark />
+      <Summary original={original} />
+      <Extras original={original} />
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+/** The set builder and the list of reps, which each keep the other in step. */
+
+import { LIMITS, within } from '@/rowing/limits';
+import { RESULT_MEASURE } from '@/rowing/stretch';
+import type { Draft } from './draft';
+import type { FieldName } from './fields';
+import {
+  calculatedIn,
+  emptyRow,
+  needsValue,
+  soundValue,
+  textIn,
+  valueIn,
+  withText,
+  withValue,
+  type Place,
+  type Row,
+} from './row';
+
+function sharedValue(reps: readonly Row[], field: FieldName): number | null {
+  const [value = null, ...others] = new Set(reps.map((rep) => valueIn(rep, field)));
+  return others.length === 0 ? value : null;
+}
+
+/** Sets the reps, and has the builder say what they have in common. */
+export function withReps(draft: Draft, reps: Row[]): Draft {
+  const counted = withValue(
+    draft.set,
+    'count',
+    reps.length >= LIMITS.count.min ? reps.length : null,
+  );
+  const fields: FieldName[] = reps.length > 0 ? [draft.work, 'rest'] : [];
+  const set = fields.reduce(
+    (row, field) => withValue(row, field, sharedValue(reps, field)),
+    counted,
+  );
+  return { ...draft, reps, set };
+}
+
+/** New reps copy the last one's work and rest. */
+export function addReps(draft: Draft, count: number): Draft {
+  const { reps } = draft;
+  const model = reps.at(-1) ?? draft.set;
+  const work = textIn(model, draft.work) === '' ? RESULT_MEASURE[draft.work] : draft.work;
+  const texts = { [work]: textIn(model, work), rest: textIn(model, 'rest') };
+  const firstKey = Math.max(0, ...reps.map(({ key }) => Number(key))) + 1;
+  const length = Math.min(count, LIMITS.count.max - reps.length);
+  const added = Array.from({ length }, (_, index) => ({
+    ...emptyRow(`${firstKey + index}`),
+    texts,
+  }));
+  return withReps(draft, [...reps, ...added]);
+}
+
+/** Makes as many reps as the builder asks for. A rep that has its result is never dropped. */
+export function resizeSet(draft: Draft): Draft {
+  const { reps } = draft;
+  const count = valueIn(draft.set, 'count');
+  if (count === null || count === reps.length || !within(count, LIMITS.count)) return draft;
+  if (count > reps.length) return addReps(draft, count - reps.length);
+  return withReps(
+    draft,
+    reps.filter((rep, index) => index < count || !needsValue(rep)),
+  );
+}
+
+/** Gives every rep the builder's work or rest. */
+export function spreadSet(draft: Draft, field: FieldName): Draft {
+  const value = soundValue(draft.set, field);
+  const reps = draft.reps.map((rep) =>
+    calculatedIn(rep) === field ? rep : withValue(rep, field, value),
+  );
+  return { ...draft, reps };
+}
+
+export function switchWork(draft: Draft): Draft {
+  const cleared = (row: Row) =>
+    needsValue(row) ? withText({ ...row, hints: {} }, draft.work, '') : row;
+  const switched = {
+    ...draft,
+    set: cleared(draft.set),
+    work: RESULT_MEASURE[draft.work],
+  };
+  return withReps(switched, draft.reps.map(cleared));
+}
+
+export function removeRep(draft: Draft, key: string): Draft {
+  return withReps(
+    draft,
+    draft.reps.filter((rep) => rep.key !== key),
+  );
+}
+
+export function moveRep(draft: Draft, from: number, to: number): Draft {
+  if (from === to) return draft;
+  const reps = [...draft.reps];
+  reps.splice(to, 0, ...reps.splice(from, 1));
+  return { ...draft, reps };
+}
+
+/** The later reps that still lack the figure typed at this place. */
+export function fillTargets({ reps }: Draft, { row, field }: Place): Row[] {
+  const index = reps.findIndex(({ key }) => key === row);
+  const source = reps[index];
+  if (!source || soundValue(source, field) === null) return [];
+  return reps
+    .slice(index + 1)
+    .filter((rep) => textIn(rep, field) === '' && calculatedIn(rep) !== field);
+}
+
+export function fill(draft: Draft, place: Place): Draft {
+  const source = draft.reps.find(({ key }) => key === place.row);
+  const value = source && valueIn(source, place.field);
+  const targets = new Set(fillTargets(draft, place));
+  return withReps(
+    draft,
+    draft.reps.map((rep) => (targets.has(rep) ? withValue(rep, place.field, value) : rep)),
+  );
+}

@@ -1,0 +1,60 @@
+import { blankDraft, type Draft } from '@/draft/draft';
+import { draftOfPiece, repeat } from '@/draft/fromPiece';
+import { stampAt } from '@/rowing/calendar';
+import type { Piece } from '@/rowing/piece';
+import type { Logbook } from './logbook';
+import { pieceIn, savePiece } from './pieces';
+
+/** A draft is stored under the way it was opened, so opening that way again resumes it. */
+export const NEW_DRAFT = 'new';
+export const draftKey = (how: 'edit' | 'again', id: string) => `${how}:${id}`;
+
+export interface OpenedDraft {
+  draft: Draft;
+  /** The stored piece that the draft edits. */
+  original: Piece | undefined;
+  /** Closing it untouched would already lose something. */
+  precious: boolean;
+}
+
+function freshDraft({ getState, services }: Logbook, key: string): Draft | null {
+  const now = services.now();
+  if (key === NEW_DRAFT) return blankDraft(services.newId(), now);
+  const [, how, id = ''] = /^(\w+):(.+)$/.exec(key) ?? [];
+  const piece = pieceIn(getState(), id);
+  if (!piece) return null;
+  return how === 'edit'
+    ? draftOfPiece(piece, now)
+    : repeat(blankDraft(services.newId(), now), piece);
+}
+
+export function openDraft(book: Logbook, key: string): OpenedDraft | null {
+  const state = book.getState();
+  const kept = state.drafts.find((each) => each.key === key)?.draft;
+  // "Now" has moved on since, so the editor shows the date that the piece really has.
+  const draft = kept ? { ...kept, openedAt: stampAt(book.services.now()) } : freshDraft(book, key);
+  return draft && { draft, original: pieceIn(state, draft.pieceId), precious: kept !== undefined };
+}
+
+/** The next piece of one outing: empty, with the same date. */
+export function draftAfter({ services }: Logbook, { startedAt, openedAt }: Draft): OpenedDraft {
+  const draft = { ...blankDraft(services.newId(), services.now()), startedAt, openedAt };
+  return { draft, original: undefined, precious: false };
+}
+
+/** Stores a draft as typed so far, or with null forgets it. */
+export function keepDraft(book: Logbook, key: string, draft: Draft | null): void {
+  const { drafts } = book.getState();
+  const others = drafts.filter((each) => each.key !== key);
+  if (draft) book.setState({ drafts: [...others, { key, draft }] });
+  else if (others.length < drafts.length) book.setState({ drafts: others });
+}
+
+export function closeDraft(book: Logbook, key: string): void {
+  keepDraft(book, key, null);
+}
+
+export function saveDraft(book: Logbook, key: string, piece: Piece): Promise<boolean> {
+  closeDraft(book, key);
+  return savePiece(book, piece);
+}
