@@ -63,7 +63,6 @@ function face(fontFamily: string, fontSize: number, lineHeight: number): TextSty
 }
 
 export const typeface = {
-  clock: face(font.bold, 88, 100),
   hero: face(font.bold, 34, 40),
   title: face(font.semibold, 28, 34),
   large: face(font.semibold, 24, 30),

@@ -101,8 +101,7 @@ export function prefill(draft: Draft, stretch: Stretch, last?: Figures): Draft {
   }
   piece = withValue({ ...piece, hints: last ? valuesOf(last) : {} }, stretch.kind, stretch.value);
   if (enteredIn(piece).length > 2) piece = withText(piece, 'split', '');
-  const stopwatch = draft.stopwatch && stretch.kind === 'distance';
-  return { ...draft, piece, stopwatch, prefill: stretch };
+  return { ...draft, piece, prefill: stretch };
 }
 
 export function pickBenchmark(draft: Draft, benchmarkId: BenchmarkId, last?: Figures): Draft {

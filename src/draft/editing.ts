@@ -20,7 +20,7 @@ export function startEditing(draft: Draft): Editing {
 
 /** A stopwatch time locks nothing: the monitor's split may take its place. */
 export function lockedIn(draft: Draft, row: Row) {
-  return draft.stopwatch && row === draft.piece ? undefined : calculatedIn(row);
+  return draft.stopwatch ? undefined : calculatedIn(row);
 }
 
 function leaveField({ draft, focus }: Editing): Draft {
@@ -48,6 +48,9 @@ export function reshape(editing: Editing, change: (draft: Draft) => Draft): Edit
 
 function withTyped(draft: Draft, row: Row, { field }: Place, text: string): Draft {
   const typed = withRow(draft, withText(row, field, text));
+  if (draft.stopwatch && field === 'time') return { ...typed, stopwatch: false };
+  if (draft.stopwatch && field === 'split')
+    return { ...typed, stopwatch: false, piece: withText(typed.piece, 'time', '') };
   if (row === draft.piece) return typed;
   if (row === draft.set) return field === 'count' ? typed : spreadSet(typed, field);
   if (field === draft.work || field === 'rest') return withReps(typed, typed.reps);

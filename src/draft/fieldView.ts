@@ -57,7 +57,9 @@ export function viewOf(editing: Editing, place: Place) {
       calculated: figures ? write(figureOf(figures, locked)) : '',
     };
   }
-  const hint = row.hints[field];
-  const status = text !== '' && isFigureField(field) ? 'entered' : undefined;
+  const hint =
+    draft.stopwatch && field === 'split' ? soundFigures(row)?.splitTenths : row.hints[field];
+  const origin = draft.stopwatch && field === 'time' ? 'stopwatch' : 'entered';
+  const status = text !== '' && isFigureField(field) ? origin : undefined;
   return { ...view, status, hint: hint ? write(hint) : undefined };
 }

@@ -10,6 +10,7 @@ import {
   calculatedFault,
   isFigureField,
   needsValue,
+  PIECE_ROW,
   rowProblems,
   SET_ROW,
   soundFigures,
@@ -17,6 +18,13 @@ import {
   type Problem,
   type Row,
 } from './row';
+
+const UNCONFIRMED: Problem = {
+  row: PIECE_ROW,
+  field: 'time',
+  cause: 'missing',
+  message: "Type the monitor's time or split, or confirm this time.",
+};
 
 /** What is wrong with the set as a whole. It stands at the builder, once Save is tapped. */
 const setProblems = remember((draft: Draft): Problem[] => {
@@ -38,6 +46,7 @@ export function problemsIn(draft: Draft, row: Row, missing: boolean): Problem[] 
   const isPiece = row === draft.piece;
   if (isPiece && hasReps(draft))
     return typedProblems(row).filter(({ field }) => !isFigureField(field));
+  if (draft.stopwatch && missing) return [UNCONFIRMED];
   // A rep without its result is no problem: Save offers to drop it.
   return rowProblems(row).filter(({ cause }) => cause !== 'missing' || (missing && isPiece));
 }

@@ -74,3 +74,10 @@ export function newPrs(before: Board, after: Board): NewPr[] {
     return improved ? [{ benchmark, piece, previous }] : [];
   });
 }
+
+/** The pieces of one benchmark that were a PR on their day. */
+export function prsOfTheirDay(qualifiers: Log): Set<Piece> {
+  const prs: Piece[] = [];
+  for (const piece of [...qualifiers].reverse()) if (beats(piece, prs.at(-1))) prs.push(piece);
+  return new Set(prs);
+}

@@ -1,5 +1,6 @@
 import { formatDuration, formatTime } from './clock';
-import type { Effort } from './figures';
+import { fromDistanceAndSplit, fromTimeAndSplit, type Effort } from './figures';
+import { LIMITS, type Limit } from './limits';
 import { formatGap, formatMeters, signed } from './wording';
 
 export const MEASURES = ['distance', 'time'] as const;
@@ -37,4 +38,15 @@ export function formatMargin(size: number, kind: Measure): string {
 /** How one result differs from another: `+3.2 s` or `−41 m`. */
 export function formatResultGap(effort: Effort, other: Effort, kind: Measure): string {
   return signed(resultOf(effort, kind) - resultOf(other, kind), (size) => formatMargin(size, kind));
+}
+
+/** The results over a stretch whose split is within the limits. */
+export function resultLimit({ kind, value }: Stretch): Limit {
+  const { min, max } = LIMITS.split;
+  return kind === 'distance'
+    ? {
+        min: fromDistanceAndSplit(value, min).timeTenths,
+        max: fromDistanceAndSplit(value, max).timeTenths,
+      }
+    : { min: fromTimeAndSplit(value, max).distanceM, max: fromTimeAndSplit(value, min).distanceM };
 }

@@ -1,5 +1,6 @@
 import { blankDraft, type Draft } from '@/draft/draft';
 import { draftOfPiece, repeat } from '@/draft/fromPiece';
+import { draftOfRun } from '@/draft/fromRun';
 import { stampAt } from '@/rowing/calendar';
 import type { Piece } from '@/rowing/piece';
 import type { Logbook } from './logbook';
@@ -7,7 +8,7 @@ import { pieceIn, savePiece } from './pieces';
 
 /** A draft is stored under the way it was opened, so opening that way again resumes it. */
 export const NEW_DRAFT = 'new';
-export const draftKey = (how: 'edit' | 'again', id: string) => `${how}:${id}`;
+export const draftKey = (how: 'edit' | 'again' | 'timer', id: string) => `${how}:${id}`;
 
 export interface OpenedDraft {
   draft: Draft;
@@ -15,6 +16,11 @@ export interface OpenedDraft {
   original: Piece | undefined;
   /** Closing it untouched would already lose something. */
   precious: boolean;
+}
+
+function runBehind(book: Logbook, key: string) {
+  const { run } = book.getState();
+  return run?.phase === 'finished' && key === draftKey('timer', run.id) ? run : null;
 }
 
 function freshDraft({ getState, services }: Logbook, key: string): Draft | null {
@@ -31,9 +37,13 @@ function freshDraft({ getState, services }: Logbook, key: string): Draft | null 
 export function openDraft(book: Logbook, key: string): OpenedDraft | null {
   const state = book.getState();
   const kept = state.drafts.find((each) => each.key === key)?.draft;
+  const run = runBehind(book, key);
   // "Now" has moved on since, so the editor shows the date that the piece really has.
-  const draft = kept ? { ...kept, openedAt: stampAt(book.services.now()) } : freshDraft(book, key);
-  return draft && { draft, original: pieceIn(state, draft.pieceId), precious: kept !== undefined };
+  const waiting = kept
+    ? { ...kept, openedAt: stampAt(book.services.now()) }
+    : run && draftOfRun(run);
+  const draft = waiting ?? freshDraft(book, key);
+  return draft && { draft, original: pieceIn(state, draft.pieceId), precious: waiting !== null };
 }
 
 /** The next piece of one outing: empty, with the same date. */
@@ -50,8 +60,10 @@ export function keepDraft(book: Logbook, key: string, draft: Draft | null): void
   else if (others.length < drafts.length) book.setState({ drafts: others });
 }
 
+/** A finished run lasts as long as its draft, so that its Finish can be taken back. */
 export function closeDraft(book: Logbook, key: string): void {
   keepDraft(book, key, null);
+  if (runBehind(book, key)) book.setState({ run: null });
 }
 
 export function saveDraft(book: Logbook, key: string, piece: Piece): Promise<boolean> {

@@ -2,13 +2,16 @@
 
 import * as v from 'valibot';
 import type { Draft } from '@/draft/draft';
+import { PHASES, type Run } from '@/rowing/timer';
 import { draftSchema } from './draftSchema';
+import { benchmarkId, moment, whole } from './recordSchema';
 
 export interface DeviceData {
   /** Set when damaged data was copied aside, until the rower has seen the notice. */
   damageNotice: boolean;
   /** Half-typed pieces. */
   drafts: { key: string; draft: Draft }[];
+  run: Run | null;
 }
 
 export type DeviceSlot = keyof DeviceData;
@@ -17,11 +20,23 @@ export const DEVICE_SCHEMAS: { [Slot in DeviceSlot]: v.GenericSchema<unknown, De
   {
     damageNotice: v.boolean(),
     drafts: v.array(v.object({ key: v.string(), draft: draftSchema })),
+    run: v.nullable(
+      v.object({
+        id: v.string(),
+        benchmarkId,
+        phase: v.picklist(PHASES),
+        startsAt: moment,
+        seenAt: moment,
+        laps: v.array(whole),
+        finishTenths: whole,
+      }),
+    ),
   };
 
 export const FRESH_DEVICE: DeviceData = {
   damageNotice: false,
   drafts: [],
+  run: null,
 };
 
 export const DEVICE_SLOTS = Object.keys(FRESH_DEVICE) as DeviceSlot[];

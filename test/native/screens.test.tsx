@@ -1,5 +1,6 @@
+import { router } from 'expo-router';
 import { readdirSync } from 'node:fs';
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { Shell } from '@/components/shell/Shell';
 import { sampleLog } from '../../dev/sampleLog';
@@ -19,6 +20,8 @@ const SCREENS = [
   ['workout', '/workout?plan=10000m', 'history-row'],
   ['piece/[id]', `/piece/${set.id}`, 'detail-edit'],
   ['benchmark/[id]', '/benchmark/10000m', 'history-row'],
+  ['timer', '/timer', 'timer-start'],
+  ['pace', '/pace', 'pace-distance'],
   ['+not-found', '/nowhere', 'gone'],
 ];
 
@@ -62,5 +65,14 @@ test("a 2k is logged with the keypad and this phone's date picker", async () => 
   expect(await screen.findByTestId('date-picker')).toBeOnTheScreen();
   await tap('date-done', 'editor-save');
   expect(await screen.findByText('New PR: 2,000 m')).toBeOnTheScreen();
+  expect(await screen.findByTestId('log-odometer')).toBeOnTheScreen();
+});
+
+test("the system's Back asks before it discards a run", async () => {
+  await open('/timer');
+  await tap('timer-start');
+  await screen.findByTestId('timer-clock');
+  act(() => router.back());
+  await tap('confirm-yes');
   expect(await screen.findByTestId('log-odometer')).toBeOnTheScreen();
 });

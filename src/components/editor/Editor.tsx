@@ -12,8 +12,10 @@ import { planSave, unrowedCount } from '@/draft/saving';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useLogbook } from '@/hooks/useLogbook';
 import type { Piece } from '@/rowing/piece';
+import { unfinish } from '@/rowing/timer';
 import { plural } from '@/rowing/wording';
 import { closeDraft, keepDraft, saveDraft, type OpenedDraft } from '@/state/drafts';
+import { stepRun } from '@/state/timer';
 import { DraftKeypad } from './DraftKeypad';
 import { EditorForm } from './EditorForm';
 import { EditorContext } from './editorStore';
@@ -70,6 +72,13 @@ export function Editor({ draftKey, opened, onAddAnother }: Props) {
     else void finish({ piece, unrowed, another });
   }
 
+  function resumeRun() {
+    closed.current = true;
+    keepDraft(book, draftKey, null);
+    stepRun(book, unfinish);
+    guard.leave(() => router.replace('/timer'));
+  }
+
   function discard() {
     closed.current = true;
     closeDraft(book, draftKey);
@@ -83,7 +92,7 @@ export function Editor({ draftKey, opened, onAddAnother }: Props) {
           <Button look="accent" label="Save" onPress={() => save(false)} testID="editor-save" />
         </NavBar>
         <FieldScroll>
-          <EditorForm original={original} />
+          <EditorForm original={original} onResumeRun={resumeRun} />
           {!original && (
             <Button
               label="Save and add another"

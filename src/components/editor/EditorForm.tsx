@@ -13,9 +13,16 @@ import { FigureFields } from './PieceFields';
 import { QuickStarts } from './QuickStarts';
 import { RepList } from './RepList';
 import { SetBuilder } from './SetBuilder';
+import { StopwatchNotice } from './StopwatchNotice';
 import { Summary } from './Summary';
 
-export function EditorForm({ original }: { original: Piece | undefined }) {
+interface Props {
+  original: Piece | undefined;
+  onResumeRun(): void;
+}
+
+export function EditorForm({ original, onResumeRun }: Props) {
+  const stopwatch = useEditing(({ draft }) => draft.stopwatch);
   const type = useEditing(({ draft }) => draft.type);
   const byReps = useEditing(({ draft }) => hasReps(draft));
   const dropsReps = useEditing(({ draft }) => !hasReps(draft) && !draft.reps.every(needsValue));
@@ -23,15 +30,21 @@ export function EditorForm({ original }: { original: Piece | undefined }) {
 
   return (
     <>
-      <Switcher
-        label="Type"
-        options={TYPE_LABEL}
-        value={type}
-        onChange={(next) => reshape((draft) => ({ ...draft, type: next }))}
-        testID="editor-type"
-      />
-      {!original && <QuickStarts />}
-      {type === 'test' && <BenchmarkPick />}
+      {stopwatch ? (
+        <StopwatchNotice onResume={onResumeRun} />
+      ) : (
+        <>
+          <Switcher
+            label="Type"
+            options={TYPE_LABEL}
+            value={type}
+            onChange={(next) => reshape((draft) => ({ ...draft, type: next }))}
+            testID="editor-type"
+          />
+          {!original && <QuickStarts />}
+          {type === 'test' && <BenchmarkPick />}
+        </>
+      )}
       {byReps ? (
         <>
           <SetBuilder />

@@ -8,7 +8,7 @@ interface Props<Value extends string> {
   /** Each choice and what it is called. */
   options: Record<Value, string>;
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   /** Each choice gets this and its value as its test id. */
   testID: string;
 }
