@@ -45,6 +45,13 @@ export const WHOLE: Notation = {
   example: 'a whole number',
 };
 
+/** For the phone's own decimal pad, which may offer a comma. */
+export const DECIMAL: Notation = {
+  ...WHOLE,
+  read: (text) => (/^\d+(?:[.,]\d*)?$/.test(text.trim()) ? Number(text.replace(',', '.')) : null),
+  example: 'a number',
+};
+
 export const METERS: Notation = {
   read(text) {
     const figure = text.trim().replace(/\s?m$/i, '');

@@ -22,6 +22,8 @@ export function dayOf(stamp: string): Day {
   return stamp.slice(0, 10);
 }
 
+export const yearOf = (day: Day) => Number(day.slice(0, 4));
+
 export function timeOfDay(stamp: string): string {
   return stamp.slice(11, 16);
 }
@@ -54,5 +56,5 @@ const STAMP =
 export function isStamp(text: string): boolean {
   if (!STAMP.test(text)) return false;
   const day = Number(text.slice(8, 10));
-  return day <= 28 || isExists(Number(text.slice(0, 4)), Number(text.slice(5, 7)) - 1, day);
+  return day <= 28 || isExists(yearOf(text), Number(text.slice(5, 7)) - 1, day);
 }

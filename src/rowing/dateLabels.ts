@@ -1,7 +1,5 @@
 import { format } from 'date-fns/format';
-import { dayOf, shiftDay, timeOfDay, wallDate, weekOf, type Day } from './calendar';
-
-const sameYear = (a: Day, b: Day) => a.slice(0, 4) === b.slice(0, 4);
+import { dayOf, shiftDay, timeOfDay, wallDate, weekOf, yearOf, type Day } from './calendar';
 
 export function formatDay(day: Day, pattern: string): string {
   return format(wallDate(day), pattern);
@@ -9,7 +7,7 @@ export function formatDay(day: Day, pattern: string): string {
 
 /** `12 Nov`, with the year when it is not this one. */
 export function shortDate(day: Day, today: Day): string {
-  return formatDay(day, sameYear(day, today) ? 'd MMM' : 'd MMM yyyy');
+  return formatDay(day, yearOf(day) === yearOf(today) ? 'd MMM' : 'd MMM yyyy');
 }
 
 /** `Today`, `Yesterday` or `Tue 5 Jan`. */

@@ -24,6 +24,13 @@ export const REP_LIMITS: typeof LIMITS = {
   time: { ...LIMITS.time, min: SECOND },
 };
 
+export const ATHLETE_LIMITS = {
+  weightKg: { min: 20, max: 250 },
+  maxHeartRate: { min: 100, max: LIMITS.heartRate.max },
+  age: { min: 5, max: 110 },
+  weeklyMeters: { min: 100, max: 1_000_000 },
+};
+
 export const MAX_NOTES = 500;
 
 export function within(value: number, { min, max }: Limit): boolean {

@@ -1,4 +1,5 @@
 import { BENCHMARK, matchesBenchmark, type Benchmark, type BenchmarkId } from './benchmarks';
+import type { Day } from './calendar';
 import { SECOND } from './clock';
 import type { Effort, Figures } from './figures';
 
@@ -74,4 +75,19 @@ export function restTenthsOf(piece: Piece): number {
 export function testedBenchmark(piece: Piece): Benchmark | null {
   const picked = piece.benchmarkId && BENCHMARK[piece.benchmarkId];
   return picked && matchesBenchmark(piece, picked) ? picked : null;
+}
+
+function countSince(log: Log, day: Day): number {
+  let [low, high] = [0, log.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((log[middle]?.startedAt ?? '') >= day) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** The pieces from one day up to, but not on, another. */
+export function piecesBetween(log: Log, from: Day, until: Day): Log {
+  return log.slice(countSince(log, until), countSince(log, from));
 }

@@ -1,3 +1,5 @@
+import type { Profile } from './athlete';
+import type { BenchmarkGoal, WeeklyGoal } from './goals';
 import type { Piece } from './piece';
 
 /** What is left of a deleted record: enough for sync and for finding duplicates, and no more. */
@@ -6,7 +8,7 @@ export interface Tombstone extends Pick<Piece, 'id' | 'updatedAt' | 'externalId'
 }
 
 /** Everything that belongs to the rower and not to one phone. */
-export type LogRecord = Piece | Tombstone;
+export type LogRecord = Piece | Profile | WeeklyGoal | BenchmarkGoal | Tombstone;
 
 export function tombstoneOf(record: LogRecord): Tombstone {
   const imported = 'importedRow' in record;

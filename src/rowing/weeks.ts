@@ -1,5 +1,6 @@
-import { dayOf, weekOf, type Day } from './calendar';
-import type { Log, Piece } from './piece';
+import { dayOf, shiftDay, weekOf, type Day } from './calendar';
+import { totalMeters } from './figures';
+import { piecesBetween, type Log, type Piece } from './piece';
 import { remember } from './remember';
 
 export interface Week {
@@ -26,5 +27,5 @@ export const weeksOf = remember((log: Log): Week[] => {
 
 export function metersInWeek(log: Log, day: Day): number {
   const monday = weekOf(day);
-  return weeksOf(log).find((week) => week.monday === monday)?.meters ?? 0;
+  return totalMeters(piecesBetween(log, monday, shiftDay(monday, 7)));
 }

@@ -2,11 +2,23 @@
 
 import * as v from 'valibot';
 import type { Draft } from '@/draft/draft';
+import { WEIGHT_UNITS } from '@/rowing/athlete';
 import { PHASES, type Run } from '@/rowing/timer';
 import { draftSchema } from './draftSchema';
 import { benchmarkId, moment, whole } from './recordSchema';
 
+const settings = v.object({
+  displayUnits: v.picklist(WEIGHT_UNITS),
+  healthEnabled: v.boolean(),
+  syncEnabled: v.boolean(),
+  proUnlocked: v.boolean(),
+  proReceiptChecked: v.nullable(moment),
+});
+
+export type Settings = v.InferOutput<typeof settings>;
+
 export interface DeviceData {
+  settings: Settings;
   /** Set when damaged data was copied aside, until the rower has seen the notice. */
   damageNotice: boolean;
   /** Half-typed pieces. */
@@ -18,6 +30,7 @@ export type DeviceSlot = keyof DeviceData;
 
 export const DEVICE_SCHEMAS: { [Slot in DeviceSlot]: v.GenericSchema<unknown, DeviceData[Slot]> } =
   {
+    settings,
     damageNotice: v.boolean(),
     drafts: v.array(v.object({ key: v.string(), draft: draftSchema })),
     run: v.nullable(
@@ -34,6 +47,13 @@ export const DEVICE_SCHEMAS: { [Slot in DeviceSlot]: v.GenericSchema<unknown, De
   };
 
 export const FRESH_DEVICE: DeviceData = {
+  settings: {
+    displayUnits: 'kg',
+    healthEnabled: false,
+    syncEnabled: false,
+    proUnlocked: false,
+    proReceiptChecked: null,
+  },
   damageNotice: false,
   drafts: [],
   run: null,

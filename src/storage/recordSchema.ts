@@ -1,6 +1,7 @@
 /** The one definition of a sound record, for storage, sync and restore alike. */
 
 import * as v from 'valibot';
+import { SEXES } from '@/rowing/athlete';
 import { BENCHMARK_IDS } from '@/rowing/benchmarks';
 import { isStamp } from '@/rowing/calendar';
 import { FIGURE_FIELDS, type Figures } from '@/rowing/figures';
@@ -68,8 +69,21 @@ export const pieceSchema = v.object({
   updatedAt: moment,
 });
 
+function singleton<Kind extends string>(kind: Kind) {
+  return { kind: v.literal(kind), id: v.literal(kind), updatedAt: moment };
+}
+
 export const recordSchema: v.GenericSchema<unknown, LogRecord> = v.variant('kind', [
   pieceSchema,
+  v.object({
+    ...singleton('profile'),
+    sex: v.picklist(SEXES),
+    birthYear: v.nullable(positive),
+    weightKg: v.nullable(v.pipe(v.number(), v.finite(), v.gtValue(0))),
+    maxHrEntered: v.nullable(positive),
+  }),
+  v.object({ ...singleton('weeklyMeters'), target: positive }),
+  v.object({ ...singleton('benchmarkTime'), benchmarkId, target: positive }),
   v.object({ kind: v.literal('tombstone'), id, updatedAt: moment, ...importMarks }),
 ]);
 
