@@ -5,8 +5,14 @@ import { basics } from '../platform/basics';
 import { DevPanel } from './panel/DevPanel';
 import { BrowserDatePicker } from './standins/BrowserDatePicker';
 import { browserFiles } from './standins/browserFiles';
+import { billing } from './standins/inBrowser';
 
-const services: Services = { ...basics, files: browserFiles, DatePicker: BrowserDatePicker };
+const services: Services = {
+  ...basics,
+  billing,
+  files: browserFiles,
+  DatePicker: BrowserDatePicker,
+};
 
 registerRootComponent(() => (
   <Root services={services}>

@@ -16,6 +16,27 @@ export interface DatePickerProps {
   onChange(value: Date): void;
 }
 
+export interface Network {
+  isOnline(): Promise<boolean>;
+  onChange(listener: () => void): () => void;
+}
+
+export type Ownership =
+  | { status: 'owned' }
+  | { status: 'notOwned'; reason: 'nothing' | 'cancelled' | 'pending' | 'revoked' }
+  | { status: 'error'; reason: 'unreachable' | 'unverified' };
+
+/** The one-time unlock. Every call answers; none rejects. */
+export interface Billing {
+  purchaseUnlock(): Promise<Ownership>;
+  restore(): Promise<Ownership>;
+  isOwned(): Promise<Ownership>;
+  /** As the store writes it, or null when the store cannot say. */
+  price(): Promise<string | null>;
+  /** A purchase was approved or refunded while the app was open. */
+  onChange(listener: () => void): () => void;
+}
+
 export interface Files {
   shareText(text: string): Promise<void>;
 }
@@ -24,6 +45,8 @@ export interface Services {
   storage: KeyValueStorage;
   newId(): string;
   now(): number;
+  network: Network;
+  billing: Billing;
   files: Files;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -2,7 +2,8 @@ import type { LogRecord } from '@/rowing/record';
 import type { Services } from '@/services';
 import { commit } from '@/state/commit';
 import { openLogbook } from '@/state/logbook';
-import type { DeviceData } from '@/storage/deviceSchema';
+import { FRESH_DEVICE, type DeviceData } from '@/storage/deviceSchema';
+import { standInBilling } from './billing';
 import { memoryStorage } from './memoryStorage';
 
 /** A phone with no screen, for tests and commands. */
@@ -11,11 +12,16 @@ export function headlessServices(given: Partial<Services> = {}): Services {
     storage: memoryStorage(),
     newId: () => crypto.randomUUID(),
     now: () => Date.now(),
+    network: { isOnline: async () => true, onChange: () => () => {} },
+    billing: standInBilling(),
     files: { shareText: async () => {} },
     DatePicker: () => null,
     ...given,
   };
 }
+
+/** What a phone has stored once Pro is unlocked. */
+export const PRO = { settings: { ...FRESH_DEVICE.settings, proUnlocked: true } };
 
 /** The keys and values that the app stores for these records. */
 export async function storedValues(

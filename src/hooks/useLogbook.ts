@@ -17,3 +17,4 @@ export function useLogState<Slice>(select: (state: LogbookState) => Slice): Slic
 
 export const usePieces = () => useLogState((state) => state.pieces);
 export const useToday = () => useLogState((state) => state.today);
+export const usePro = () => useLogState((state) => state.settings.proUnlocked);

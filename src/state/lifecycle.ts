@@ -1,12 +1,6 @@
 import { dayAt, shiftDay, wallDate } from '@/rowing/calendar';
-import type { Logbook } from './logbook';
-
-/** Something that keeps working beside the screens for as long as the app is open. */
-export interface Follower {
-  /** Called at launch and each time the app returns to the foreground. */
-  wake(): void;
-  stop(): void;
-}
+import type { Follower, Logbook } from './logbook';
+import { followStore } from './pro';
 
 function followCalendar(book: Logbook): Follower {
   let midnight: ReturnType<typeof setTimeout> | undefined;
@@ -22,7 +16,7 @@ function followCalendar(book: Logbook): Follower {
 }
 
 export function follow(book: Logbook): Follower {
-  const followers = [followCalendar].map((start) => start(book));
+  const followers = [followCalendar, followStore].map((start) => start(book));
   return {
     wake: () => followers.forEach((follower) => follower.wake()),
     stop: () => followers.forEach((follower) => follower.stop()),

@@ -19,6 +19,7 @@ export interface LogbookState extends Stored {
   /** A write failed, and none has succeeded since. */
   unsaved: boolean;
   toast: Toast | null;
+  purchasePending: boolean;
 }
 
 /** The open log. Actions are plain functions that take it first. */
@@ -26,6 +27,13 @@ export interface Logbook extends StoreApi<LogbookState> {
   services: Services;
   /** Writes now, and says whether everything is stored. */
   flush(): Promise<boolean>;
+}
+
+/** Something that keeps working beside the screens for as long as the app is open. */
+export interface Follower {
+  /** Called at launch and each time the app returns to the foreground. */
+  wake(): void;
+  stop(): void;
 }
 
 const WRITE_DELAY_MS = 250;
@@ -40,6 +48,7 @@ export async function openLogbook(services: Services): Promise<Logbook> {
     today: dayAt(services.now()),
     unsaved: false,
     toast: null,
+    purchasePending: false,
   }));
 
   let pending: ReturnType<typeof setTimeout> | undefined;

@@ -3,8 +3,9 @@ import { readdirSync } from 'node:fs';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { Shell } from '@/components/shell/Shell';
+import { weeklyGoal } from '@/rowing/goals';
 import { sampleLog } from '../../dev/sampleLog';
-import { headlessServices, storedValues } from '../../dev/standins/headless';
+import { headlessServices, PRO, storedValues } from '../../dev/standins/headless';
 import { memoryStorage } from '../../dev/standins/memoryStorage';
 import { DialogPicker } from '../../platform/datePicker/DialogPicker';
 import { WheelPicker } from '../../platform/datePicker/WheelPicker';
@@ -20,6 +21,12 @@ const SCREENS = [
   ['workout', '/workout?plan=10000m', 'history-row'],
   ['piece/[id]', `/piece/${set.id}`, 'detail-edit'],
   ['benchmark/[id]', '/benchmark/10000m', 'history-row'],
+  ['(tabs)/trends', '/trends', 'trends-point'],
+  ['(tabs)/settings', '/settings', 'settings-weight'],
+  ['profile', '/profile', 'profile-class'],
+  ['goals/index', '/goals', 'goals-weekly'],
+  ['goals/weekly', '/goals/weekly', 'goal-target'],
+  ['goals/benchmark', '/goals/benchmark', 'goal-benchmark-2000m'],
   ['timer', '/timer', 'timer-start'],
   ['pace', '/pace', 'pace-distance'],
   ['+not-found', '/nowhere', 'gone'],
@@ -27,7 +34,7 @@ const SCREENS = [
 
 async function open(initialUrl) {
   const services = headlessServices({
-    storage: memoryStorage(await storedValues(log)),
+    storage: memoryStorage(await storedValues([...log, weeklyGoal(30_000)], PRO)),
     DatePicker: Platform.select({ ios: WheelPicker, android: DialogPicker }),
   });
   renderRouter('./src/app', {

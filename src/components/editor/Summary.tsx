@@ -1,8 +1,10 @@
+import { AdjustedSplit, HeartRate } from '@/components/piece/BodyReadouts';
 import { openWorkout } from '@/components/piece/links';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Readout, Readouts } from '@/components/ui/Readout';
 import { hasReps } from '@/draft/draft';
+import { soundValue } from '@/draft/row';
 import { pieceOf } from '@/draft/toPiece';
 import { usePieces } from '@/hooks/useLogbook';
 import { formatTime } from '@/rowing/clock';
@@ -30,6 +32,7 @@ export function Summary({ original }: { original: Piece | undefined }) {
   const log = usePieces();
   // Not yet created, so it sorts after every piece that shares its start.
   const piece = pieceOf(draft, original, Number.MAX_SAFE_INTEGER);
+  const bpm = soundValue(draft.piece, 'heartRate');
   const isSet = hasReps(draft);
   const rivals =
     piece && (!isSet || piece.reps.length === draft.reps.length) ? rivalsOf(piece, log) : null;
@@ -61,6 +64,8 @@ export function Summary({ original }: { original: Piece | undefined }) {
           value={piece ? formatCount(piece.watts) : NO_VALUE}
           testID="editor-watts"
         />
+        {piece && <AdjustedSplit piece={piece} testID="editor-adjusted" />}
+        {bpm !== null && <HeartRate bpm={bpm} testID="editor-heart" />}
         {piece && <Versus name="last" piece={piece} other={rivals?.last} />}
         {piece && <Versus name="best" piece={piece} other={rivals?.best} />}
       </Readouts>

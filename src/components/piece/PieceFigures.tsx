@@ -3,6 +3,7 @@ import { Readout, Readouts } from '@/components/ui/Readout';
 import { formatDuration, formatTime } from '@/rowing/clock';
 import { restTenthsOf, type Piece } from '@/rowing/piece';
 import { formatCount, formatMeters } from '@/rowing/wording';
+import { AdjustedResult, AdjustedSplit, HeartRate } from './BodyReadouts';
 
 export function PieceFigures({ piece }: { piece: Piece }) {
   const { strokeRate, avgHr, dragFactor } = piece;
@@ -17,13 +18,13 @@ export function PieceFigures({ piece }: { piece: Piece }) {
         {strokeRate !== null && (
           <Readout label="Rate" value={`${strokeRate}`} aside="spm" testID="detail-rate" />
         )}
-        {avgHr !== null && (
-          <Readout label="Heart" value={`${avgHr}`} aside="bpm" testID="detail-heart" />
-        )}
+        {avgHr !== null && <HeartRate bpm={avgHr} testID="detail-heart" />}
         {dragFactor !== null && (
           <Readout label="Drag" value={`${dragFactor}`} testID="detail-drag" />
         )}
         {rest > 0 && <Readout label="Rest" value={formatDuration(rest)} testID="detail-rest" />}
+        <AdjustedSplit piece={piece} testID="detail-adjusted" />
+        <AdjustedResult piece={piece} />
       </Readouts>
     </Card>
   );

@@ -7,6 +7,8 @@ import { color, growth, size, space } from '@/theme';
 export const TABS = [
   { route: 'index', label: 'Log', icon: 'list', testID: 'tab-log' },
   { route: 'prs', label: 'PRs', icon: 'trophy', testID: 'tab-prs' },
+  { route: 'trends', label: 'Trends', icon: 'stats-chart', testID: 'tab-trends' },
+  { route: 'settings', label: 'Settings', icon: 'settings', testID: 'tab-settings' },
 ] as const satisfies { icon: IconName; [other: string]: string }[];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {

@@ -1,4 +1,4 @@
-import { usePathname } from 'expo-router';
+import { useSegments } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,8 +22,8 @@ export function Toaster() {
   const book = useLogbook();
   const toast = useLogState((state) => state.toast);
   const insets = useSafeAreaInsets();
-  // The editor's keypad takes up the foot of the screen.
-  const edge = usePathname() === '/editor' ? 'top' : 'bottom';
+  // Away from the tabs, a keypad may take up the foot of the screen.
+  const edge = useSegments()[0] === '(tabs)' ? 'bottom' : 'top';
 
   useEffect(() => {
     if (!toast) return undefined;

@@ -1,0 +1,18 @@
+import { AboutCard } from '@/components/settings/AboutCard';
+import { ProCard } from '@/components/settings/ProCard';
+import { YouCard } from '@/components/settings/YouCard';
+import { TabHeading } from '@/components/ui/Headings';
+import { Screen, ScreenScroll } from '@/components/ui/Screen';
+
+export default function SettingsRoute() {
+  return (
+    <Screen>
+      <TabHeading eyebrow="Per500" title="Settings" />
+      <ScreenScroll>
+        <YouCard />
+        <ProCard />
+        <AboutCard />
+      </ScreenScroll>
+    </Screen>
+  );
+}
