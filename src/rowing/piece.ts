@@ -46,7 +46,7 @@ export interface Piece extends Figures {
   avgHr: number | null;
   dragFactor: number | null;
   notes: string;
-  reps: Rep[];
+  reps: readonly Rep[];
   source: Source;
   externalId: string | null;
   importedRow: ImportedRow | null;
@@ -77,7 +77,8 @@ export function testedBenchmark(piece: Piece): Benchmark | null {
   return picked && matchesBenchmark(piece, picked) ? picked : null;
 }
 
-function countSince(log: Log, day: Day): number {
+/** How many pieces are from this day or later. */
+export function countSince(log: Log, day: Day): number {
   let [low, high] = [0, log.length];
   while (low < high) {
     const middle = (low + high) >> 1;

@@ -8,8 +8,8 @@ import { comparePeriods, volumePage } from './volume';
 import { weeksOf } from './weeks';
 
 function allBars(log, period, today, page = 0) {
-  const { bars, hasOlder } = volumePage(log, period, today, 11, page);
-  return hasOlder ? [...allBars(log, period, today, page + 1), ...bars] : bars;
+  const { bars, earlier } = volumePage(log, period, today, 11, page);
+  return earlier ? [...allBars(log, period, today, earlier), ...bars] : bars;
 }
 
 const logOf = (days) =>
@@ -57,4 +57,15 @@ test('a Monday does not read as a collapse', () => {
 test('31 March is compared with all of February and none of March', () => {
   const log = logOf({ '2027-02-28': 4000, '2027-03-01': 5000 });
   expect(comparePeriods(log, 'month', '2027-03-31').changeSoFar).toBe(25);
+});
+
+test('paging steps over a gap of years, and empty periods keep their place', () => {
+  const log = logOf({ '2020-06-15': 5000, '2016-06-15': 6000 });
+  const page = (number) => volumePage(log, 'month', '2027-01-08', 12, number);
+  expect([0, 6, 10].map(page)).toMatchObject([
+    { earlier: 6 },
+    { earlier: 10, later: 0 },
+    { earlier: null, later: 6 },
+  ]);
+  expect(page(6).bars.map(({ meters }) => meters)).toEqual([0, 0, 0, 0, 5000, 0, 0, 0, 0, 0, 0, 0]);
 });

@@ -1,12 +1,18 @@
 import { addMonths } from 'date-fns/addMonths';
 import { addWeeks } from 'date-fns/addWeeks';
+import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWeeks';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { dayAt, dayOf, shiftDay, wallDate, weekOf, type Day } from './calendar';
 import { totalMeters } from './figures';
-import { piecesBetween, type Log } from './piece';
+import { countSince, piecesBetween, type Log, type Piece } from './piece';
 
 const PERIODS = {
-  week: { startOf: weekOf, add: addWeeks },
-  month: { startOf: (day: Day) => `${day.slice(0, 7)}-01`, add: addMonths },
+  week: { startOf: weekOf, add: addWeeks, between: differenceInCalendarISOWeeks },
+  month: {
+    startOf: (day: Day) => `${day.slice(0, 7)}-01`,
+    add: addMonths,
+    between: differenceInCalendarMonths,
+  },
 };
 
 export type Period = keyof typeof PERIODS;
@@ -31,7 +37,12 @@ export function volumePage(log: Log, period: Period, today: Day, size: number, p
     const start = shift(first, period, index);
     return { start, meters: metersBetween(log, start, shift(start, period, 1)) };
   });
-  return { bars, hasOlder: (log.at(-1)?.startedAt ?? first) < first };
+  const pageOf = ({ startedAt }: Piece) =>
+    Math.floor(PERIODS[period].between(wallDate(latest), wallDate(dayOf(startedAt))) / size);
+  const older = log[countSince(log, first)];
+  const newer = log[countSince(log, shift(first, period, size)) - 1];
+  // Paging steps over a gap of years in one tap.
+  return { bars, earlier: older ? pageOf(older) : null, later: newer ? pageOf(newer) : 0 };
 }
 
 const percentChange = (meters: number, before: number) =>

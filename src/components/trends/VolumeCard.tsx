@@ -46,7 +46,7 @@ export function VolumeCard({ period }: { period: Period }) {
   );
   const [page, setPage] = useState(0);
   const [pickedStart, setPickedStart] = useState<string>();
-  const { bars, hasOlder } = volumePage(
+  const { bars, earlier, later } = volumePage(
     usePieces(),
     period,
     today,
@@ -74,8 +74,8 @@ export function VolumeCard({ period }: { period: Period }) {
           iconOnly
           icon="chevron-back"
           label={`Earlier ${period}s`}
-          disabled={!hasOlder}
-          onPress={() => setPage(page + 1)}
+          disabled={earlier === null}
+          onPress={() => setPage(earlier ?? page)}
           testID="trends-earlier"
         />
         {picked && (
@@ -97,7 +97,7 @@ export function VolumeCard({ period }: { period: Period }) {
           icon="chevron-forward"
           label={`Later ${period}s`}
           disabled={page === 0}
-          onPress={() => setPage(page - 1)}
+          onPress={() => setPage(later)}
           testID="trends-later"
         />
       </View>
