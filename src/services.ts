@@ -37,7 +37,16 @@ export interface Billing {
   onChange(listener: () => void): () => void;
 }
 
+export interface PickedFile {
+  name: string;
+  size: number;
+  bytes(): Promise<Uint8Array>;
+}
+
 export interface Files {
+  /** Empty when the rower cancels. */
+  pick(): Promise<PickedFile[]>;
+  shareFile(name: string, text: string): Promise<void>;
   shareText(text: string): Promise<void>;
 }
 

@@ -1,3 +1,4 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import type { Files } from '@/services';
 
 async function download(name: string, text: string) {
@@ -10,5 +11,14 @@ async function download(name: string, text: string) {
 
 /** A browser has no share sheet, so what is shared is downloaded. */
 export const browserFiles: Files = {
+  async pick() {
+    const { assets } = await getDocumentAsync({ multiple: true, base64: false });
+    return (assets ?? []).flatMap(({ name, file }) =>
+      file
+        ? { name, size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) }
+        : [],
+    );
+  },
+  shareFile: download,
   shareText: (text) => download('per500-piece.txt', text),
 };

@@ -14,7 +14,7 @@ export function headlessServices(given: Partial<Services> = {}): Services {
     now: () => Date.now(),
     network: { isOnline: async () => true, onChange: () => () => {} },
     billing: standInBilling(),
-    files: { shareText: async () => {} },
+    files: { pick: async () => [], shareFile: async () => {}, shareText: async () => {} },
     DatePicker: () => null,
     ...given,
   };

@@ -38,6 +38,8 @@ export interface Draft {
   /** The rower types splits as results, in place of times or meters. */
   bySplit: boolean;
   reps: Row[];
+  /** An interval workout from a file can have totals alone, until the rower adds its reps. */
+  totalsSuffice: boolean;
 }
 
 export function blankDraft(pieceId: string, now: number): Draft {
@@ -57,6 +59,7 @@ export function blankDraft(pieceId: string, now: number): Draft {
     work: 'distance',
     bySplit: false,
     reps: [],
+    totalsSuffice: false,
   };
 }
 
@@ -78,9 +81,8 @@ export function withRow(draft: Draft, row: Row): Draft {
   return { ...draft, reps: draft.reps.map((rep) => (rep.key === row.key ? row : rep)) };
 }
 
-/** An imported interval workout has totals in place of reps, until the rower adds them. */
 export function hasReps(draft: Draft): boolean {
-  return draft.type === 'intervals' && (draft.source !== 'import' || draft.reps.length > 0);
+  return draft.type === 'intervals' && (!draft.totalsSuffice || draft.reps.length > 0);
 }
 
 export function resultColumn({ bySplit }: Draft, work: Measure): FigureField {

@@ -26,6 +26,7 @@ export function draftOfPiece(piece: Piece, now: number): Draft {
     startedAt,
     notes,
     piece: row,
+    totalsSuffice: piece.reps.length === 0 && (source === 'import' || type === 'intervals'),
   };
   const plan = planOf(piece);
   const reps = piece.reps.map((rep, index) =>

@@ -4,6 +4,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { isExists } from 'date-fns/isExists';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { cached } from './remember';
 
 /** A calendar day with no time zone, as `2027-01-08`. Days and stamps compare as text. */
 export type Day = string;
@@ -37,18 +38,8 @@ export function shiftDay(day: Day, days: number): Day {
   return dayAt(addDays(wallDate(day), days));
 }
 
-// Every save regroups the log, and the lookup is slow without a JIT.
-const mondays = new Map<Day, Day>();
-
-/** A week is known by its Monday. */
-export function weekOf(day: Day): Day {
-  let monday = mondays.get(day);
-  if (!monday) {
-    monday = dayAt(startOfISOWeek(wallDate(day)));
-    mondays.set(day, monday);
-  }
-  return monday;
-}
+/** A week is known by its Monday. Every save regroups the log, so the lookups are kept. */
+export const weekOf = cached((day: Day): Day => dayAt(startOfISOWeek(wallDate(day))));
 
 const STAMP =
   /^[12]\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d[+-][01]\d:[0-5]\d$/;

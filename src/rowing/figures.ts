@@ -7,7 +7,7 @@ export interface Figures {
   /** Tenths of a second per 500 m. */
   splitTenths: number;
   watts: number;
-  enteredFields: [FigureField, FigureField];
+  enteredFields: readonly [FigureField, FigureField];
 }
 
 export type Effort = Pick<Figures, 'distanceM' | 'timeTenths'>;
@@ -15,6 +15,8 @@ export type Effort = Pick<Figures, 'distanceM' | 'timeTenths'>;
 export const SPLIT_METERS = 500;
 const WATTS_AT_ONE_METER_A_SECOND = 2.8;
 const SPLIT_AT_ONE_METER_A_SECOND = 5000;
+
+const DISTANCE_AND_TIME = ['distance', 'time'] as const;
 
 function divideHalfUp(dividend: number, divisor: number): number {
   return Math.floor((dividend * 2 + divisor) / (divisor * 2));
@@ -43,7 +45,7 @@ export function fromDistanceAndTime(distanceM: number, timeTenths: number): Figu
     timeTenths,
     splitTenths: Math.floor(split),
     watts: wattsAt(split),
-    enteredFields: ['distance', 'time'],
+    enteredFields: DISTANCE_AND_TIME,
   };
 }
 

@@ -1,4 +1,5 @@
 import { exactSplit } from './figures';
+import { groupBy } from './groupBy';
 import { LIMITS, within } from './limits';
 import { newestFirst, type Log, type Piece } from './piece';
 import { isRound, planOf } from './plan';
@@ -6,17 +7,6 @@ import { bestOf } from './prs';
 import { remember } from './remember';
 import { formatResultGap } from './stretch';
 import { formatGap, signed } from './wording';
-
-function groupBy(pieces: Log, keyOf: (piece: Piece) => string): Map<string, Piece[]> {
-  const groups = new Map<string, Piece[]>();
-  for (const piece of pieces) {
-    const key = keyOf(piece);
-    const group = groups.get(key);
-    if (group) group.push(piece);
-    else groups.set(key, [piece]);
-  }
-  return groups;
-}
 
 const workoutsOf = remember((log: Log) => groupBy(log, (piece) => planOf(piece).key));
 

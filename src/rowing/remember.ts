@@ -1,9 +1,14 @@
-/** Computes once for each object. Logs, pieces and rows never change in place, so nothing goes stale. */
-export function remember<Input extends object, Output extends object | null>(
+interface Memory<Input, Output> {
+  get(input: Input): Output | undefined;
+  set(input: Input, output: Output): void;
+}
+
+/** Computes once for each input, for as long as the returned function is kept. */
+export function cached<Input, Output>(
   compute: (input: Input) => Output,
-): (input: Input) => Output {
-  const known = new WeakMap<Input, Output>();
-  return (input) => {
+  known: Memory<Input, Output> = new Map(),
+) {
+  return (input: Input): Output => {
     let output = known.get(input);
     if (output === undefined) {
       output = compute(input);
@@ -11,4 +16,9 @@ export function remember<Input extends object, Output extends object | null>(
     }
     return output;
   };
+}
+
+/** Computes once for each object. Logs, pieces and rows never change in place, so nothing goes stale. */
+export function remember<Input extends object, Output>(compute: (input: Input) => Output) {
+  return cached(compute, new WeakMap<Input, Output>());
 }

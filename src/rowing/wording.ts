@@ -1,4 +1,5 @@
 import { formatSeconds, formatTime } from './clock';
+import type { Effort } from './figures';
 
 export const NO_VALUE = '—';
 
@@ -28,6 +29,9 @@ export function formatGap(tenths: number): string {
 export function dotted(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+export const formatEffort = ({ distanceM, timeTenths }: Effort) =>
+  dotted(formatMeters(distanceM), formatTime(timeTenths));
 
 function spokenClock(_: string, hours: string | undefined, minutes: string, seconds: string) {
   return [

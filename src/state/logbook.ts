@@ -4,7 +4,7 @@ import { newestFirst, type Log } from '@/rowing/piece';
 import type { Services } from '@/services';
 import { DEVICE_SLOTS } from '@/storage/deviceSchema';
 import { load } from '@/storage/load';
-import { allEntries } from '@/storage/shards';
+import { allRecords } from '@/storage/shards';
 import type { Stored } from '@/storage/writer';
 
 export interface Toast {
@@ -41,7 +41,7 @@ const STORED_PARTS = ['shards', ...DEVICE_SLOTS] as const;
 
 export async function openLogbook(services: Services): Promise<Logbook> {
   const { stored, write } = await load(services.storage);
-  const records = allEntries(stored.shards).map(({ record }) => record);
+  const records = allRecords(stored.shards);
   const store = createStore<LogbookState>(() => ({
     ...stored,
     pieces: records.filter((record) => record.kind === 'piece').sort(newestFirst),

@@ -1,10 +1,9 @@
-import { formatTime } from '@/rowing/clock';
 import type { Piece } from '@/rowing/piece';
 import { boardOf, newPrs, type NewPr } from '@/rowing/prs';
 import { tombstoneOf } from '@/rowing/record';
 import { shareText } from '@/rowing/shareText';
 import { formatResult, formatResultGap } from '@/rowing/stretch';
-import { dotted, formatMeters } from '@/rowing/wording';
+import { dotted, formatEffort } from '@/rowing/wording';
 import { entryIn } from '@/storage/shards';
 import { commit } from './commit';
 import type { Logbook, LogbookState, Toast } from './logbook';
@@ -22,8 +21,7 @@ function describePr({ benchmark: { kind }, piece, previous }: NewPr): string {
 
 function savedToast(piece: Piece, prs: NewPr[]): Toast {
   if (prs.length === 0) {
-    const detail = dotted(formatMeters(piece.distanceM), formatTime(piece.timeTenths));
-    return { tone: 'plain', title: 'Piece saved', detail };
+    return { tone: 'plain', title: 'Piece saved', detail: formatEffort(piece) };
   }
   const names = prs.map(({ benchmark }) => benchmark.label).join(' and ');
   return { tone: 'pr', title: `New PR: ${names}`, detail: prs.map(describePr).join('\n') };

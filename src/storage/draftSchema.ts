@@ -29,4 +29,5 @@ export const draftSchema: v.GenericSchema<unknown, Draft> = v.object({
   work: v.picklist(MEASURES),
   bySplit: v.boolean(),
   reps: v.array(row),
+  totalsSuffice: v.boolean(),
 });

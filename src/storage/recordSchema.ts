@@ -48,6 +48,12 @@ const importMarks = {
   ),
 };
 
+export const repSchema = v.object({
+  ...figures,
+  restSec: v.nullable(whole),
+  strokeRate: v.nullable(whole),
+});
+
 export const pieceSchema = v.object({
   kind: v.literal('piece'),
   id,
@@ -59,9 +65,7 @@ export const pieceSchema = v.object({
   avgHr: v.nullable(whole),
   dragFactor: v.nullable(whole),
   notes: v.string(),
-  reps: v.array(
-    v.object({ ...figures, restSec: v.nullable(whole), strokeRate: v.nullable(whole) }),
-  ),
+  reps: v.array(repSchema),
   source: v.picklist(SOURCES),
   ...importMarks,
   importedSet: v.nullable(v.object({ name: v.string(), restTenths: whole, restDistanceM: whole })),

@@ -31,6 +31,8 @@ export function allEntries(shards: Shards): Entry[] {
   return shards.flatMap((shard) => [...shard.values()]);
 }
 
+export const allRecords = (shards: Shards) => allEntries(shards).map(({ record }) => record);
+
 /**
  * Replaces the entry of each item with what `revise` returns, if anything. Only the shards that
  * change are copied, which is how the writer knows what to store.

@@ -25,3 +25,6 @@ for (const name of [
 ]) {
   NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
 }
+
+// @exodus/bytes throws on import when Expo's TextDecoder meets Node's Buffer.
+globalThis.TextDecoder = require('node:util').TextDecoder;

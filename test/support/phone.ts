@@ -1,4 +1,5 @@
 import { openLogbook } from '@/state/logbook';
+import { allRecords } from '@/storage/shards';
 import { headlessServices } from '../../dev/standins/headless';
 import { memoryStorage } from '../../dev/standins/memoryStorage';
 import { NOW } from './pieces';
@@ -15,3 +16,6 @@ export function relaunch(book) {
 }
 
 export const idsIn = (book) => book.getState().pieces.map(({ id }) => id);
+
+export const recordsOf = (book) =>
+  allRecords(book.getState().shards).sort((a, b) => a.id.localeCompare(b.id));

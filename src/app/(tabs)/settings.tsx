@@ -1,4 +1,5 @@
 import { AboutCard } from '@/components/settings/AboutCard';
+import { DataCard } from '@/components/settings/DataCard';
 import { ProCard } from '@/components/settings/ProCard';
 import { YouCard } from '@/components/settings/YouCard';
 import { TabHeading } from '@/components/ui/Headings';
@@ -10,6 +11,7 @@ export default function SettingsRoute() {
       <TabHeading eyebrow="Per500" title="Settings" />
       <ScreenScroll>
         <YouCard />
+        <DataCard />
         <ProCard />
         <AboutCard />
       </ScreenScroll>

@@ -7,7 +7,7 @@ import { formatTime } from '@/rowing/clock';
 import { dayLabel } from '@/rowing/dateLabels';
 import { TYPE_LABEL, type Piece, type PieceType } from '@/rowing/piece';
 import { boardOf, prsHeldBy } from '@/rowing/prs';
-import { dotted, formatMeters, formatWatts, spoken } from '@/rowing/wording';
+import { dotted, formatEffort, formatWatts, spoken } from '@/rowing/wording';
 import { workoutName } from '@/rowing/workoutName';
 import type { Tone } from '@/theme';
 
@@ -20,7 +20,7 @@ const TYPE_ICON: Record<PieceType, { name: IconName; tone: Tone }> = {
 export function PieceRow({ piece }: { piece: Piece }) {
   const today = useToday();
   const isPr = useLogState(({ pieces }) => prsHeldBy(piece, boardOf(pieces)).length > 0);
-  const title = dotted(formatMeters(piece.distanceM), formatTime(piece.timeTenths));
+  const title = formatEffort(piece);
   const detail = dotted(
     dayLabel(piece.startedAt, today, { year: false }),
     piece.type !== 'steady' && workoutName(piece),

@@ -33,7 +33,7 @@ export function DamageNotice() {
     <Notice
       tone="amber"
       title="Some stored data was damaged"
-      detail="The rest of your log is here. A copy of the damaged part is kept on this phone."
+      detail="The rest of your log is here. A copy of the damaged part is kept, under Export CSV in Settings."
       testID="storage-damaged"
     >
       <Button label="OK" onPress={() => book.setState({ damageNotice: false })} />

@@ -5,6 +5,7 @@ import { dotted, spoken } from '@/rowing/wording';
 import { color, size, space, type Tone, type Typeface } from '@/theme';
 import { Badge, type BadgeProps } from './Badge';
 import { Icon } from './Icon';
+import { Knob } from './Knob';
 import { Caption, Text } from './Text';
 
 interface Props {
@@ -54,7 +55,7 @@ export function ListRow(props: Props) {
           </View>
         )}
       </View>
-      {props.trailing}
+      {checked === undefined ? props.trailing : <Knob on={checked} />}
     </>
   );
   const label =
