@@ -5,11 +5,13 @@ import { basics } from '../platform/basics';
 import { DevPanel } from './panel/DevPanel';
 import { BrowserDatePicker } from './standins/BrowserDatePicker';
 import { browserFiles } from './standins/browserFiles';
-import { billing } from './standins/inBrowser';
+import { billing, health, widget } from './standins/inBrowser';
 
 const services: Services = {
   ...basics,
   billing,
+  health,
+  widget,
   files: browserFiles,
   DatePicker: BrowserDatePicker,
 };

@@ -1,10 +1,18 @@
+import { registerWidgetTaskHandler } from 'react-native-android-widget';
 import { playStore } from '../modules/store-billing';
 import { basics } from './basics';
 import { playBilling } from './billing/play';
 import { DialogPicker } from './datePicker/DialogPicker';
+import { healthConnect } from './health/healthConnect';
 import type { PhoneServices } from './phone';
+import { androidWidget, redrawWidget } from './widget/androidWidget';
+
+// As the bundle loads, because Android also starts it with no screen.
+registerWidgetTaskHandler(redrawWidget);
 
 export const phone: PhoneServices = {
   billing: playBilling(playStore(), basics.network),
+  health: healthConnect,
+  widget: androidWidget,
   DatePicker: DialogPicker,
 };

@@ -1,6 +1,6 @@
 import type { Services } from '@/services';
 
-export type PhoneServices = Pick<Services, 'billing' | 'DatePicker'>;
+export type PhoneServices = Pick<Services, 'billing' | 'health' | 'widget' | 'DatePicker'>;
 
 /** The services that differ between phones: see `phone.ios.ts` and `phone.android.ts`. */
 export const phone: PhoneServices;

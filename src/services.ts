@@ -1,6 +1,8 @@
 /** What the app needs from a device. An entry hands these to Root. */
 
 import type { ComponentType } from 'react';
+import type { Piece } from '@/rowing/piece';
+import type { WidgetSnapshot } from '@/rowing/widget';
 
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
@@ -37,6 +39,26 @@ export interface Billing {
   onChange(listener: () => void): () => void;
 }
 
+export type HealthAccess = 'granted' | 'denied' | 'unavailable';
+
+/** Write only. Writes are upserts by piece id, so a retry never doubles a workout. */
+export interface HealthWriter {
+  name: string;
+  /** Looks without asking the rower. */
+  access(): Promise<HealthAccess>;
+  requestPermission(): Promise<HealthAccess>;
+  writeWorkout(piece: Piece): Promise<void>;
+  update(piece: Piece): Promise<void>;
+  remove(id: string): Promise<void>;
+  openSettings(): void;
+}
+
+export interface Widget {
+  /** How to put it on this phone's home screen. */
+  steps: readonly string[];
+  show(snapshot: WidgetSnapshot): Promise<void>;
+}
+
 export interface PickedFile {
   name: string;
   size: number;
@@ -56,6 +78,8 @@ export interface Services {
   now(): number;
   network: Network;
   billing: Billing;
+  health: HealthWriter;
+  widget: Widget;
   files: Files;
   DatePicker: ComponentType<DatePickerProps>;
 }

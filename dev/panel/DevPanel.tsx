@@ -4,8 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { growth, size, space } from '@/theme';
-import { billing } from '../standins/inBrowser';
-import { Choice } from './Choice';
+import { DeviceSwitches } from './DeviceSwitches';
 import { SampleLogs } from './SampleLogs';
 
 export function DevPanel() {
@@ -27,20 +26,7 @@ export function DevPanel() {
       {open && (
         <Sheet title="Dev panel" onClose={close}>
           <SampleLogs onDone={close} />
-          <Choice
-            label="The store"
-            store={billing.state}
-            field="behaviour"
-            options={['succeeds', 'cancels', 'pends', 'unreachable']}
-            testID="dev-store"
-          />
-          <Choice
-            label="The purchase"
-            store={billing.state}
-            field="purchase"
-            options={['nothing', 'pending', 'owned', 'revoked']}
-            testID="dev-purchase"
-          />
+          <DeviceSwitches />
           <Button label="Close" onPress={close} testID="dev-close" />
         </Sheet>
       )}

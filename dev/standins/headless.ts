@@ -4,7 +4,9 @@ import { commit } from '@/state/commit';
 import { openLogbook } from '@/state/logbook';
 import { FRESH_DEVICE, type DeviceData } from '@/storage/deviceSchema';
 import { standInBilling } from './billing';
+import { standInHealth } from './health';
 import { memoryStorage } from './memoryStorage';
+import { standInWidget } from './widget';
 
 /** A phone with no screen, for tests and commands. */
 export function headlessServices(given: Partial<Services> = {}): Services {
@@ -14,6 +16,8 @@ export function headlessServices(given: Partial<Services> = {}): Services {
     now: () => Date.now(),
     network: { isOnline: async () => true, onChange: () => () => {} },
     billing: standInBilling(),
+    health: standInHealth(),
+    widget: standInWidget(),
     files: { pick: async () => [], shareFile: async () => {}, shareText: async () => {} },
     DatePicker: () => null,
     ...given,

@@ -44,6 +44,7 @@ function withChanges(log: Log, changes: ReadonlyMap<string, LogRecord>): Log {
 export function commit(book: Logbook, records: readonly LogRecord[], origin: Origin): void {
   const state = book.getState();
   const now = book.services.now();
+  const writesNewPieces = origin === 'rower' && state.settings.healthEnabled;
   const changes = new Map<string, LogRecord>();
 
   const shards = reviseEntries(state.shards, records, (offered, held): Entry | undefined => {
@@ -53,7 +54,10 @@ export function commit(book: Logbook, records: readonly LogRecord[], origin: Ori
     return {
       record,
       syncWaiting: true,
-      healthWaiting: false,
+      // A workout that this phone wrote follows its piece, wherever the change came from.
+      healthWaiting: held
+        ? held.healthWritten || held.healthWaiting
+        : writesNewPieces && record.kind === 'piece',
       healthWritten: held?.healthWritten ?? false,
       healthFailures: 0,
     };

@@ -1,6 +1,8 @@
 import { dayAt, shiftDay, wallDate } from '@/rowing/calendar';
+import { followHealth } from './health';
 import type { Follower, Logbook } from './logbook';
 import { followStore } from './pro';
+import { followWidget } from './widget';
 
 function followCalendar(book: Logbook): Follower {
   let midnight: ReturnType<typeof setTimeout> | undefined;
@@ -16,7 +18,9 @@ function followCalendar(book: Logbook): Follower {
 }
 
 export function follow(book: Logbook): Follower {
-  const followers = [followCalendar, followStore].map((start) => start(book));
+  const followers = [followCalendar, followStore, followHealth, followWidget].map((start) =>
+    start(book),
+  );
   return {
     wake: () => followers.forEach((follower) => follower.wake()),
     stop: () => followers.forEach((follower) => follower.stop()),

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { dayAt, type Day } from '@/rowing/calendar';
 import { newestFirst, type Log } from '@/rowing/piece';
-import type { Services } from '@/services';
+import type { HealthAccess, Services } from '@/services';
 import { DEVICE_SLOTS } from '@/storage/deviceSchema';
 import { load } from '@/storage/load';
 import { allRecords } from '@/storage/shards';
@@ -20,6 +20,7 @@ export interface LogbookState extends Stored {
   unsaved: boolean;
   toast: Toast | null;
   purchasePending: boolean;
+  healthAccess: HealthAccess | null;
 }
 
 /** The open log. Actions are plain functions that take it first. */
@@ -49,6 +50,7 @@ export async function openLogbook(services: Services): Promise<Logbook> {
     unsaved: false,
     toast: null,
     purchasePending: false,
+    healthAccess: null,
   }));
 
   let pending: ReturnType<typeof setTimeout> | undefined;

@@ -5,7 +5,7 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   rootDir: path.resolve(__dirname, '../..'),
   roots: ['<rootDir>/test/native'],
-  testMatch: ['**/*.test.tsx'],
+  testMatch: ['**/screens.test.tsx', `**/*.${platform}.test.tsx`],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/native/setup.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transform: {

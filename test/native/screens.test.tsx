@@ -30,6 +30,8 @@ const SCREENS = [
   ['import', '/import', 'import-pick'],
   ['restore', '/restore', 'restore-pick'],
   ['export', '/export', 'export-profile'],
+  ['widget', '/widget', 'widget-preview'],
+  ['privacy', '/privacy', 'privacy'],
   ['timer', '/timer', 'timer-start'],
   ['pace', '/pace', 'pace-distance'],
   ['+not-found', '/nowhere', 'gone'],

@@ -1,4 +1,5 @@
 import { AboutCard } from '@/components/settings/AboutCard';
+import { ConnectionsCard } from '@/components/settings/ConnectionsCard';
 import { DataCard } from '@/components/settings/DataCard';
 import { ProCard } from '@/components/settings/ProCard';
 import { YouCard } from '@/components/settings/YouCard';
@@ -11,6 +12,7 @@ export default function SettingsRoute() {
       <TabHeading eyebrow="Per500" title="Settings" />
       <ScreenScroll>
         <YouCard />
+        <ConnectionsCard />
         <DataCard />
         <ProCard />
         <AboutCard />

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { router } from 'expo-router';
 import { RowCard } from '@/components/ui/Card';
 import { SettingRow } from './SettingRow';
 
@@ -15,6 +16,7 @@ export function AboutCard() {
         icon="shield-checkmark-outline"
         title="Privacy"
         detail="No account, no ads, no analytics. The developer collects no data."
+        onPress={() => router.navigate('/privacy')}
         testID="settings-privacy"
       />
     </RowCard>

@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
-import { RowCard } from '@/components/ui/Card';
+import { RowCard, RowInset } from '@/components/ui/Card';
 import { Switcher } from '@/components/ui/Switcher';
 import { useLogbook, useLogState } from '@/hooks/useLogbook';
 import { changeSettings } from '@/state/settings';
-import { space } from '@/theme';
 import { MaxHeartRateRow, WeightRow } from './BodyRows';
 import { SettingRow } from './SettingRow';
 
@@ -24,7 +22,7 @@ export function YouCard() {
         onPress={() => router.navigate('/profile')}
         testID="settings-profile"
       />
-      <View style={styles.units}>
+      <RowInset>
         <Switcher
           label="Units"
           options={UNITS}
@@ -32,11 +30,7 @@ export function YouCard() {
           onChange={(displayUnits) => changeSettings(book, { displayUnits })}
           testID="settings-units"
         />
-      </View>
+      </RowInset>
     </RowCard>
   );
 }
-
-const styles = StyleSheet.create({
-  units: { padding: space.sm },
-});

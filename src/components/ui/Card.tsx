@@ -27,6 +27,11 @@ export function RowCard({ title, children, testID }: RowCardProps) {
   );
 }
 
+/** Room in a RowCard for something that is not a row. */
+export function RowInset(props: ViewProps) {
+  return <View {...props} style={styles.inset} />;
+}
+
 interface SliceProps {
   first: boolean;
   last: boolean;
@@ -50,6 +55,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.lg,
   },
   padded: { padding: space.lg, gap: space.md },
+  inset: { padding: space.sm, gap: space.sm },
   clipped: { overflow: 'hidden' },
   titled: { gap: space.sm },
   // Tucks the first row's line under the card's border.
