@@ -27,7 +27,11 @@ module.exports = {
     config: { usesNonExemptEncryption: false },
     // AsyncStorage leaves its files out of the phone's backup unless told otherwise.
     infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
-    entitlements: { 'com.apple.security.application-groups': [APP_GROUP] },
+    entitlements: {
+      'com.apple.developer.icloud-services': ['CloudKit'],
+      'com.apple.developer.icloud-container-identifiers': [`iCloud.${APP_ID}`],
+      'com.apple.security.application-groups': [APP_GROUP],
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: [],

@@ -4,7 +4,7 @@ module.exports = {
   ...release,
   platforms: ['web'],
   icon: '../assets/icon.png',
-  web: { output: 'single', favicon: '../assets/icon.png' },
+  web: { output: 'single' },
   plugins: [],
   extra: { router: { sitemap: false } },
   experiments: { ...release.experiments, typedRoutes: false },

@@ -1,14 +1,18 @@
 import { registerRootComponent } from 'expo';
 import { Root } from '@/Root';
 import type { Services } from '@/services';
+import { folderStore } from '@/sync/folderStore';
 import { basics } from '../platform/basics';
 import { DevPanel } from './panel/DevPanel';
 import { BrowserDatePicker } from './standins/BrowserDatePicker';
 import { browserFiles } from './standins/browserFiles';
-import { billing, health, widget } from './standins/inBrowser';
+import { billing, folder, health, widget } from './standins/inBrowser';
+import { storageOfThisPhone } from './standins/secondPhone';
 
 const services: Services = {
   ...basics,
+  storage: storageOfThisPhone(basics.storage),
+  cloud: folderStore(folder, basics.newId),
   billing,
   health,
   widget,

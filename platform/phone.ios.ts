@@ -1,5 +1,9 @@
+import { folderStore } from '@/sync/folderStore';
+import { cloudZone } from '../modules/cloud-kit';
 import { storeKit } from '../modules/store-billing';
+import { basics } from './basics';
 import { appStoreBilling } from './billing/appStore';
+import { cloudKitFolder } from './cloud/cloudKit';
 import { WheelPicker } from './datePicker/WheelPicker';
 import { healthKit } from './health/healthKit';
 import type { PhoneServices } from './phone';
@@ -7,6 +11,7 @@ import { iosWidget } from './widget/iosWidget';
 
 export const phone: PhoneServices = {
   billing: appStoreBilling(storeKit()),
+  cloud: folderStore(cloudKitFolder(cloudZone()), basics.newId),
   health: healthKit,
   widget: iosWidget,
   DatePicker: WheelPicker,

@@ -2,6 +2,7 @@
 
 import type { ComponentType } from 'react';
 import type { Piece } from '@/rowing/piece';
+import type { LogRecord } from '@/rowing/record';
 import type { WidgetSnapshot } from '@/rowing/widget';
 
 export interface KeyValueStorage {
@@ -59,6 +60,33 @@ export interface Widget {
   show(snapshot: WidgetSnapshot): Promise<void>;
 }
 
+export interface CloudAccount {
+  name: string;
+  /** Whether heart rates and the profile may be kept there. */
+  takesBodyData: boolean;
+  /** Who is signed in. Only with `mayAsk` may the phone show a dialog. */
+  id(mayAsk: boolean): Promise<string>;
+  /** Makes room for the log again after the rower deleted it from the cloud. */
+  reopen(): Promise<void>;
+  onChange(listener: () => void): () => void;
+}
+
+export interface Pulled {
+  records: LogRecord[];
+  /** These are all the records in the cloud, and not only the new ones. */
+  everything: boolean;
+  unreadable: number;
+  cursor: string;
+}
+
+/** Cursors are opaque. Each call takes the last one and gives the next. */
+export interface SyncStore {
+  account: CloudAccount;
+  pull(since: string | null): Promise<Pulled>;
+  push(records: readonly LogRecord[], since: string): Promise<string>;
+  compact(since: string): Promise<string>;
+}
+
 export interface PickedFile {
   name: string;
   size: number;
@@ -80,6 +108,7 @@ export interface Services {
   billing: Billing;
   health: HealthWriter;
   widget: Widget;
+  cloud: SyncStore;
   files: Files;
   DatePicker: ComponentType<DatePickerProps>;
 }

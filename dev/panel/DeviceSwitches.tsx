@@ -3,7 +3,8 @@ import { Caption } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useLogbook';
 import { widgetFace } from '@/rowing/widget';
 import { dotted, formatMeters, plural } from '@/rowing/wording';
-import { billing, health, widget } from '../standins/inBrowser';
+import { billing, folder, health, widget } from '../standins/inBrowser';
+import { whichPhone } from '../standins/secondPhone';
 import { Choice } from './Choice';
 
 export function DeviceSwitches() {
@@ -57,6 +58,34 @@ export function DeviceSwitches() {
         testID="dev-widget"
       />
       <Caption testID="dev-widget-holds">{dotted(headline, progress?.line)}</Caption>
+      <Choice
+        label="Network"
+        store={folder.state}
+        field="network"
+        options={['online', 'offline']}
+        testID="dev-network"
+      />
+      <Choice
+        label="Cloud account"
+        store={folder.state}
+        field="account"
+        options={['first', 'second', 'none']}
+        testID="dev-account"
+      />
+      <Choice
+        label="Cloud space"
+        store={folder.state}
+        field="space"
+        options={['free', 'full']}
+        testID="dev-space"
+      />
+      <Choice
+        label="This tab's phone"
+        store={whichPhone}
+        field="phone"
+        options={['first', 'second']}
+        testID="dev-phone"
+      />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { plural } from '@/rowing/wording';
 import { commit } from '@/state/commit';
 import { flushAndReport } from '@/state/toast';
 import { ONE_SEASON, sampleLog, TEN_YEARS } from '../sampleLog';
+import { clearBrowser } from '../standins/inBrowser';
 
 export function SampleLogs({ onDone }: { onDone(): void }) {
   const book = useLogbook();
@@ -17,9 +18,8 @@ export function SampleLogs({ onDone }: { onDone(): void }) {
   }
 
   async function clear() {
-    const { storage } = book.services;
     await book.flush();
-    await storage.multiRemove(await storage.getAllKeys());
+    await clearBrowser();
     window.location.assign('/');
   }
 

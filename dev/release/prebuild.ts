@@ -6,8 +6,12 @@ import { run } from './run';
 const CONFIG_INPUTS = ['app.config.js', 'package.json', 'assets', 'modules', 'plugins', 'targets'];
 
 const MODULES = {
-  apple: ['StoreBillingModule'],
-  android: ['app.per500.billing.StoreBillingModule', 'app.per500.rationale.HealthRationalePackage'],
+  apple: ['StoreBillingModule', 'CloudZoneModule'],
+  android: [
+    'app.per500.billing.StoreBillingModule',
+    'app.per500.drive.DriveAuthModule',
+    'app.per500.rationale.HealthRationalePackage',
+  ],
 };
 
 export function checkAutolinking() {
@@ -27,6 +31,8 @@ function checkIos(read: Read) {
   const entitlements = read('ios/Per500/Per500.entitlements');
   assert.deepEqual(allOf(entitlements, /<key>com\.apple\.(.+?)</g), [
     'developer.healthkit',
+    'developer.icloud-container-identifiers',
+    'developer.icloud-services',
     'security.application-groups',
   ]);
   assert.match(entitlements, appGroup);

@@ -3,7 +3,9 @@ import type { Services } from '@/services';
 import { commit } from '@/state/commit';
 import { openLogbook } from '@/state/logbook';
 import { FRESH_DEVICE, type DeviceData } from '@/storage/deviceSchema';
+import { folderStore } from '@/sync/folderStore';
 import { standInBilling } from './billing';
+import { standInFolder } from './cloud';
 import { standInHealth } from './health';
 import { memoryStorage } from './memoryStorage';
 import { standInWidget } from './widget';
@@ -18,6 +20,7 @@ export function headlessServices(given: Partial<Services> = {}): Services {
     billing: standInBilling(),
     health: standInHealth(),
     widget: standInWidget(),
+    cloud: folderStore(standInFolder(), () => crypto.randomUUID()),
     files: { pick: async () => [], shareFile: async () => {}, shareText: async () => {} },
     DatePicker: () => null,
     ...given,

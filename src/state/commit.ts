@@ -1,9 +1,10 @@
 import { newestFirst, type Log } from '@/rowing/piece';
 import type { LogRecord } from '@/rowing/record';
 import { reviseEntries, type Entry } from '@/storage/shards';
+import { supersedes } from '@/sync/merge';
 import type { Logbook } from './logbook';
 
-export type Origin = 'rower' | 'import' | 'restore';
+export type Origin = 'rower' | 'import' | 'restore' | 'sync';
 
 /** An edit always beats what it edits, even on a phone whose clock is behind. */
 function asEdit(record: LogRecord, held: LogRecord | undefined, now: number): LogRecord {
@@ -17,6 +18,7 @@ const ADMIT: Record<
 > = {
   rower: asEdit,
   import: (record, held) => (held ? null : record),
+  sync: (record, held) => (supersedes(record, held) ? record : null),
   restore: (record, held, now) => {
     if (!held) return record;
     return held.kind === 'tombstone' ? asEdit(record, held, now) : null;
@@ -53,7 +55,7 @@ export function commit(book: Logbook, records: readonly LogRecord[], origin: Ori
     changes.set(record.id, record);
     return {
       record,
-      syncWaiting: true,
+      syncWaiting: origin !== 'sync',
       // A workout that this phone wrote follows its piece, wherever the change came from.
       healthWaiting: held
         ? held.healthWritten || held.healthWaiting

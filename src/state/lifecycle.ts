@@ -2,6 +2,7 @@ import { dayAt, shiftDay, wallDate } from '@/rowing/calendar';
 import { followHealth } from './health';
 import type { Follower, Logbook } from './logbook';
 import { followStore } from './pro';
+import { followSync } from './sync';
 import { followWidget } from './widget';
 
 function followCalendar(book: Logbook): Follower {
@@ -18,8 +19,8 @@ function followCalendar(book: Logbook): Follower {
 }
 
 export function follow(book: Logbook): Follower {
-  const followers = [followCalendar, followStore, followHealth, followWidget].map((start) =>
-    start(book),
+  const followers = [followCalendar, followStore, followHealth, followWidget, followSync].map(
+    (start) => start(book),
   );
   return {
     wake: () => followers.forEach((follower) => follower.wake()),

@@ -6,12 +6,15 @@ import { DEVICE_SLOTS } from '@/storage/deviceSchema';
 import { load } from '@/storage/load';
 import { allRecords } from '@/storage/shards';
 import type { Stored } from '@/storage/writer';
+import type { CloudFault } from '@/sync/cloudFolder';
 
 export interface Toast {
   tone: 'plain' | 'pr' | 'error';
   title: string;
   detail?: string;
 }
+
+export type SyncPause = CloudFault | 'accountChanged' | 'storage';
 
 export interface LogbookState extends Stored {
   pieces: Log;
@@ -20,6 +23,8 @@ export interface LogbookState extends Stored {
   unsaved: boolean;
   toast: Toast | null;
   purchasePending: boolean;
+  syncing: boolean;
+  syncPause: SyncPause | null;
   healthAccess: HealthAccess | null;
 }
 
@@ -50,6 +55,8 @@ export async function openLogbook(services: Services): Promise<Logbook> {
     unsaved: false,
     toast: null,
     purchasePending: false,
+    syncing: false,
+    syncPause: null,
     healthAccess: null,
   }));
 

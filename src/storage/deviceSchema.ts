@@ -15,10 +15,18 @@ const settings = v.object({
   proReceiptChecked: v.nullable(moment),
 });
 
+const sync = v.object({
+  account: v.nullable(v.string()),
+  cursor: v.nullable(v.string()),
+  lastAt: v.nullable(moment),
+  unreadable: whole,
+});
+
 export type Settings = v.InferOutput<typeof settings>;
 
 export interface DeviceData {
   settings: Settings;
+  sync: v.InferOutput<typeof sync>;
   /** Set when damaged data was copied aside, until the rower has seen the notice. */
   damageNotice: boolean;
   /** Half-typed pieces. */
@@ -31,6 +39,7 @@ export type DeviceSlot = keyof DeviceData;
 export const DEVICE_SCHEMAS: { [Slot in DeviceSlot]: v.GenericSchema<unknown, DeviceData[Slot]> } =
   {
     settings,
+    sync,
     damageNotice: v.boolean(),
     drafts: v.array(v.object({ key: v.string(), draft: draftSchema })),
     run: v.nullable(
@@ -54,6 +63,7 @@ export const FRESH_DEVICE: DeviceData = {
     proUnlocked: false,
     proReceiptChecked: null,
   },
+  sync: { account: null, cursor: null, lastAt: null, unreadable: 0 },
   damageNotice: false,
   drafts: [],
   run: null,

@@ -52,9 +52,13 @@ export async function load(
   const old = keys.filter(({ version }) => version < current);
   const outdated = old.map(({ slot }) => slot);
   if (damaged.length > 0) {
-    await storage.multiSet(damaged.map(([slot, text]) => [asideKey(slot, text), text]));
     stored.damageNotice = true;
-    outdated.push('damageNotice', ...damaged.map(([slot]) => slot));
+    // Without its cursor, sync brings back from the cloud whatever was lost here.
+    stored.sync = { ...stored.sync, cursor: null };
+    // All of this is stored before any damaged value is replaced.
+    await storage.multiSet(damaged.map(([slot, text]) => [asideKey(slot, text), text]));
+    await createWriter(storage, current, stored, ['damageNotice', 'sync'])(stored);
+    outdated.push(...damaged.map(([slot]) => slot));
   }
   const write = createWriter(storage, current, stored, outdated);
   await write(stored);
