@@ -34,7 +34,9 @@ export async function serveApp() {
 
 /** Replaces what the app has stored in a page, without starting the app. */
 export async function fillStorage(page: Page, url: string, values: Map<string, string>) {
-  await page.goto(`${url}/metadata.json`);
+  const blank = { contentType: 'text/html', body: '<link rel="icon" href="data:,">' };
+  await page.route(`${url}/`, (route) => route.fulfill(blank), { times: 1 });
+  await page.goto(url);
   await page.evaluate(
     (pairs) => {
       localStorage.clear();

@@ -4,6 +4,8 @@ import { UnsavedBar } from '@/components/shell/StorageNotices';
 import { Toaster } from '@/components/shell/Toaster';
 import { color } from '@/theme';
 
+export { Crashed as ErrorBoundary } from '@/components/shell/Crashed';
+
 /** A deep link opens over the tabs, so Back always leads somewhere. */
 export const unstable_settings = { anchor: '(tabs)' };
 

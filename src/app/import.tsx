@@ -4,7 +4,7 @@ import { Steps } from '@/components/ui/Steps';
 import { Caption } from '@/components/ui/Text';
 
 const STEPS = [
-  'Sign in at log.concept2.com and open History.',
+  'Sign in to the Concept2 logbook and open History.',
   'Export each season that you want as a CSV file.',
   'Choose the files here, all at once if you like.',
 ];
@@ -15,8 +15,8 @@ export default function ImportRoute() {
       <Transfer kind="import">
         <Steps title="From the Concept2 logbook" steps={STEPS} />
         <Caption>
-          You see every row before anything is saved. Bike and ski rows are left out, and no piece
-          is added twice.
+          The logbook is at log.concept2.com. You see every row before anything is saved. Bike and
+          ski rows are left out, and no piece is added twice.
         </Caption>
       </Transfer>
     </ProScreen>

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 import { fillStorage } from '../../dev/browser';
 import { storedValues } from '../../dev/standins/headless';
 import { NOW } from '../support/pieces';
@@ -46,6 +47,20 @@ function drive(page) {
       await app.at('editor-distance').fill(distance);
       await app.at('editor-time').fill(time);
       await app.save();
+    },
+    async choose(button, files) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(button)]);
+      await chooser.setFiles(
+        Object.entries(files).map(([name, text]) => ({
+          name,
+          mimeType: 'text/csv',
+          buffer: Buffer.from(text),
+        })),
+      );
+    },
+    async download(button) {
+      const [file] = await Promise.all([page.waitForEvent('download'), app.tap(button)]);
+      return readFileSync(await file.path(), 'utf8');
     },
     async dev(...ids) {
       await app.tap('dev-open', ...ids, 'dev-close');

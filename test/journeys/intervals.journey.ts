@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { intervals, piece } from '../support/pieces';
 import { expect, test } from './app';
 
@@ -52,10 +51,7 @@ test('the focused rep stays in view above the keypad', async ({ app, page }) => 
   }
 });
 
-test('Row again brings the plan, hints at last time and compares with it', async ({
-  app,
-  page,
-}) => {
+test('Row again brings the plan, hints at last time and compares with it', async ({ app }) => {
   await app.open({
     records: [
       intervals(
@@ -80,8 +76,7 @@ test('Row again brings the plan, hints at last time and compares with it', async
 
   await app.tap('log-row');
   await expect(app.at('detail-history')).toContainText('Best of 2 attempts');
-  const [shared] = await Promise.all([page.waitForEvent('download'), app.tap('detail-share')]);
-  expect(readFileSync(await shared.path(), 'utf8')).toContain('1. 500 m · 1:44.6');
+  expect(await app.download('detail-share')).toContain('1. 500 m · 1:44.6');
   await app.tap('detail-history');
   await expect(app.at('history-row')).toContainText([/Best/, /\+0\.8 s/]);
 });
@@ -123,5 +118,5 @@ test('search gives the count and meters of what matches', async ({ app }) => {
   await app.at('log-search-input').fill('2k');
   await expect(app.at('log-search-summary')).toHaveText('2 pieces · 4,000 m');
   await app.at('log-search-input').fill('sore');
-  await expect(app.at('log-row')).toContainText('7,214 m');
+  await expect(app.at('log-row')).toContainText(['7,214 m']);
 });

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { sampleLogbook } from '../../dev/sampleLogbook';
 import { PRO } from '../../dev/standins/headless';
 import { intervals, piece } from '../support/pieces';
@@ -16,29 +15,13 @@ const season = sampleLogbook([twoK, fiveK, fiveBy200, piece(10_000, '21:00')]).r
   'BikeErg',
 );
 
-async function choose(app, page, button, files) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(button)]);
-  await chooser.setFiles(
-    Object.entries(files).map(([name, text]) => ({
-      name,
-      mimeType: 'text/csv',
-      buffer: Buffer.from(text),
-    })),
-  );
-}
-
-async function download(app, page, button) {
-  const [file] = await Promise.all([page.waitForEvent('download'), app.tap(button)]);
-  return readFileSync(await file.path(), 'utf8');
-}
-
 test('a season is previewed and imported, and the second time every row is skipped', async ({
   app,
   page,
 }) => {
   await app.open({ path: '/settings' });
   await app.tap('settings-import', 'unlock-buy');
-  await choose(app, page, 'import-pick', { 'bank.csv': 'Date,Amount', 'season.csv': season });
+  await app.choose('import-pick', { 'bank.csv': 'Date,Amount', 'season.csv': season });
   await expect(app.at('import-refused')).toContainText('Not a recognised logbook export');
   await expect(app.at('import-row').first()).toHaveText('Not rowing: BikeErgLine 5');
   await expect(app.at('import-prs')).toHaveText('PRs that would change2,000 m7:05.35,000 m19:47.9');
@@ -49,7 +32,7 @@ test('a season is previewed and imported, and the second time every row is skipp
   );
 
   await page.reload();
-  await choose(app, page, 'import-pick', { 'season.csv': season });
+  await app.choose('import-pick', { 'season.csv': season });
   await app.tap('import-confirm');
   await expect(app.at('import-result')).toContainText('Imported0Skipped4');
   await app.tap('import-see-prs');
@@ -58,7 +41,7 @@ test('a season is previewed and imported, and the second time every row is skipp
 
 test('a likely duplicate is left out until it is included', async ({ app, page }) => {
   await app.open({ records: [twoK], device: PRO, path: '/import' });
-  await choose(app, page, 'import-pick', { 'season.csv': season });
+  await app.choose('import-pick', { 'season.csv': season });
   await expect(app.at('import-confirm')).toHaveText('Import 2 pieces');
   await page.getByRole('switch').click();
   await expect(app.at('import-confirm')).toHaveText('Import 3 pieces');
@@ -66,21 +49,20 @@ test('a likely duplicate is left out until it is included', async ({ app, page }
 
 test('export is free and works offline, and its files restore the log', async ({
   app,
-  page,
   context,
 }) => {
   await app.open({ records: [twoK, fiveBy200], path: '/settings' });
   await context.setOffline(true);
   await app.tap('settings-export');
-  const pieces = await download(app, page, 'export-pieces');
-  const reps = await download(app, page, 'export-reps');
+  const pieces = await app.download('export-pieces');
+  const reps = await app.download('export-reps');
   expect(pieces).toMatch(/^\uFEFFid,startedAt,.*'=très dur.*2000,425\.3,106\.3/s);
   await context.setOffline(false);
 
   await app.open({ path: '/restore' });
-  await choose(app, page, 'restore-pick', { 'pieces.csv': pieces });
+  await app.choose('restore-pick', { 'pieces.csv': pieces });
   await expect(app.at('restore-count-withoutReps')).toHaveText('1');
-  await choose(app, page, 'restore-pick', { 'reps.csv': reps });
+  await app.choose('restore-pick', { 'reps.csv': reps });
   await expect(app.at('restore-confirm')).toHaveText('Restore 2 pieces');
   await app.tap('restore-confirm', 'restore-see-prs', 'tab-log', 'log-row');
   await expect(app.at('detail-rep')).toHaveCount(5);

@@ -17,11 +17,9 @@ const UNITS: Partial<Record<FieldName, string>> = {
 
 /** One of the piece's own fields, with its message under it. */
 export function PieceField({ field, testID }: { field: FieldName; testID: string }) {
-  const typed = useEditing(
-    ({ draft, focus }) => focus?.row === PIECE_ROW && focus.field === field && draft.piece,
-  );
+  const active = useEditing(({ focus }) => focus?.row === PIECE_ROW && focus.field === field);
   return (
-    <InView active={Boolean(typed)} typed={typed} style={styles.field}>
+    <InView active={active} style={styles.field}>
       <DraftField wide row={PIECE_ROW} field={field} unit={UNITS[field]} testID={testID} />
       <Problems row={PIECE_ROW} field={field} testID={testID} />
     </InView>

@@ -32,7 +32,6 @@ export function RepColumns() {
 export function RepRow({ row }: { row: string }) {
   const index = useEditing(({ draft }) => repIndex(draft, row));
   const focused = useEditing(({ focus }) => (focus?.row === row ? focus.field : null));
-  const typed = useEditing(({ draft }) => focused && draft.reps[index]);
   const { focus } = useEditorActions();
   const { largeText, narrow } = useScreenFit();
   const [opened, setOpened] = useState(false);
@@ -46,7 +45,7 @@ export function RepRow({ row }: { row: string }) {
   }
 
   return (
-    <InView active={focused !== null} typed={typed} style={styles.rep} testID="editor-rep">
+    <InView active={focused !== null} style={styles.rep} testID="editor-rep">
       <View style={[styles.across, narrow && styles.tight]}>
         <Pressable
           role="button"
@@ -70,11 +69,7 @@ export function RepRow({ row }: { row: string }) {
         </Pressable>
         <View style={[styles.cell, styles.cells, !largeText && styles.across]}>
           {FIGURE_FIELDS.map((field) => (
-            <InView
-              key={field}
-              active={largeText && focused === field}
-              style={!largeText && styles.cell}
-            >
+            <View key={field} style={!largeText && styles.cell}>
               <DraftField
                 row={row}
                 field={field}
@@ -82,7 +77,7 @@ export function RepRow({ row }: { row: string }) {
                 label={`Rep ${number} ${field}`}
                 testID={`${id}-${field}`}
               />
-            </InView>
+            </View>
           ))}
         </View>
         <Sortable.Handle>

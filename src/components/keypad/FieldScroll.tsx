@@ -68,16 +68,17 @@ export function FieldScroll({ children }: { children: ReactNode }) {
   );
 }
 
-interface InViewProps extends ViewProps {
-  active: boolean;
-  /** Each change of this brings the part back into view, should the rower have scrolled away. */
-  typed?: unknown;
-}
-
-export function InView({ active, typed, ...props }: InViewProps) {
+/** A ref for a view to keep in sight. Each change of `typed` brings it back after scrolling away. */
+export function useInView(active: boolean, typed?: string) {
   const follow = use(FollowContext);
   const view = useRef<View>(null);
   useEffect(() => (active ? follow?.(view) : undefined), [active, follow, typed]);
+  return view;
+}
+
+/** What belongs with the focused field, such as its message, and shows with it where there is room. */
+export function InView({ active, ...props }: ViewProps & { active: boolean }) {
+  const view = useInView(active);
   return <View {...props} ref={view} collapsable={false} />;
 }
 

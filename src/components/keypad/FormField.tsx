@@ -19,7 +19,7 @@ export function FormField<Name extends string>({ form, name, testID }: Props<Nam
   const text = form.shownText(name);
   const fault = form.shownFault(name);
   return (
-    <InView active={focused} typed={text} style={styles.field}>
+    <InView active={focused} style={styles.field}>
       <NumberField
         wide
         label={label}

@@ -5,6 +5,9 @@ import type { Notation } from '@/draft/notation';
 import { retype } from '@/draft/typing';
 import { useScreenFit } from '@/hooks/useScreenFit';
 import { color, corner, growth, size, space, typeface } from '@/theme';
+import { useInView } from './FieldScroll';
+
+const LONGEST_IN_CELL = '59:59.9'.length;
 
 export interface NumberFieldProps {
   label: string;
@@ -32,10 +35,12 @@ export function NumberField(props: NumberFieldProps) {
   const { label, notation, text, calculated, focused, selected, wide, status, unit } = props;
   const { short, textScale } = useScreenFit();
   const input = useRef<TextInput>(null);
+  const box = useInView(focused, text);
   const locked = calculated !== undefined;
   const shown = calculated ?? notation.echo(text);
   const ending = focused ? notation.ending(text) : '';
-  const face = wide ? 'large' : 'strong';
+  const cellFace = shown.length + ending.length > LONGEST_IN_CELL ? 'tiny' : 'strong';
+  const face = wide ? 'large' : cellFace;
   const maxScale = wide ? growth.tight : growth.full;
 
   // A click on the keypad takes a browser's focus away, so each key gives it back.
@@ -48,6 +53,7 @@ export function NumberField(props: NumberFieldProps) {
 
   return (
     <Pressable
+      ref={box}
       accessible={false}
       tabIndex={-1}
       onPress={() => !locked && props.onFocus()}
@@ -60,7 +66,7 @@ export function NumberField(props: NumberFieldProps) {
       ]}
     >
       {wide && (
-        <View>
+        <View style={styles.words}>
           <Eyebrow>{label}</Eyebrow>
           {status ? <Caption testID={`${props.testID}-status`}>{status}</Caption> : null}
         </View>
@@ -140,6 +146,7 @@ const styles = StyleSheet.create({
   locked: { borderStyle: 'dashed', borderColor: color.border, backgroundColor: 'transparent' },
   focused: { borderColor: color.accent, outlineColor: color.accent, outlineWidth: 1 },
   invalid: { borderColor: color.error, outlineColor: color.error },
+  words: { flexShrink: 1 },
   figure: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   input: {
     flexGrow: 1,

@@ -6,6 +6,7 @@ import { Caption, Eyebrow, Text } from '@/components/ui/Text';
 import { useLogState, useToday } from '@/hooks/useLogbook';
 import { widgetFace } from '@/rowing/widget';
 import { widgetFigures } from '@/state/widget';
+import { growth } from '@/theme';
 
 export function WidgetPreview() {
   const { eyebrow, headline, progress } = widgetFace(
@@ -16,7 +17,9 @@ export function WidgetPreview() {
     <Card style={styles.widget} testID="widget-preview">
       <View>
         <Eyebrow>{eyebrow}</Eyebrow>
-        <Text face="large">{headline}</Text>
+        <Text face="large" maxFontSizeMultiplier={growth.tight}>
+          {headline}
+        </Text>
       </View>
       {progress && <ProgressBar label="This week's progress" percent={progress.filled} />}
       {progress && <Caption>{progress.line}</Caption>}
