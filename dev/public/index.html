@@ -26,10 +26,22 @@
       * {
         scrollbar-width: none;
       }
+      /* As on a phone, a covered screen keeps its layout. In one of no height, every row fits. */
+      #root :is([aria-hidden='true'], [hidden])[style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       ::selection {
         background: #ef6f4f66;
       }
     </style>
+    <script>
+      // As on a phone, a tap on the keypad leaves the focus in the field.
+      addEventListener(
+        'mousedown',
+        (event) => event.target.closest('[data-testid=keypad]') && event.preventDefault(),
+      );
+    </script>
   </head>
   <body>
     <div id="root"></div>

@@ -1,15 +1,15 @@
 import { expect, test } from 'vitest';
-import { newEditing, press } from '../../test/support/editing';
+import { newEditing, press, viewOf } from '../../test/support/editing';
 import { NOW, piece } from '../../test/support/pieces';
 import { pickBenchmark } from './draft';
 import { focusOn, reshape, startEditing, typeIn } from './editing';
-import { shownProblems, viewOf } from './fieldView';
 import { draftOfPiece } from './fromPiece';
 import { missedBenchmark, notesFault, startFault } from './problems';
+import { rowView } from './rowView';
 import { planSave } from './saving';
 
 const at = (field) => ({ row: 'piece', field });
-const messages = (editing) => shownProblems(editing, 'piece').map(({ message }) => message);
+const messages = (editing) => rowView(editing, 'piece').problems.map(({ message }) => message);
 const pick = (editing, id) => reshape(editing, (draft) => pickBenchmark(draft, id));
 
 test('the third figure is locked until an entered one is cleared', () => {

@@ -19,8 +19,8 @@ export function startEditing(draft: Draft): Editing {
 }
 
 /** A stopwatch time locks nothing: the monitor's split may take its place. */
-export function lockedIn(draft: Draft, row: Row) {
-  return draft.stopwatch ? undefined : calculatedIn(row);
+export function lockedIn({ stopwatch }: Pick<Draft, 'stopwatch'>, row: Row) {
+  return stopwatch ? undefined : calculatedIn(row);
 }
 
 function leaveField({ draft, focus }: Editing): Draft {

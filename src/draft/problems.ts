@@ -2,7 +2,6 @@ import { BENCHMARK, BENCHMARKS, matchesBenchmark } from '@/rowing/benchmarks';
 import { totalsOf } from '@/rowing/figures';
 import { LIMITS, MAX_NOTES } from '@/rowing/limits';
 import type { Piece } from '@/rowing/piece';
-import { remember } from '@/rowing/remember';
 import { formatStretch, type Measure } from '@/rowing/stretch';
 import { formatCount } from '@/rowing/wording';
 import { hasReps, type Draft } from './draft';
@@ -27,7 +26,7 @@ const UNCONFIRMED: Problem = {
 };
 
 /** What is wrong with the set as a whole. It stands at the builder, once Save is tapped. */
-const setProblems = remember((draft: Draft): Problem[] => {
+function setProblems(draft: Draft): Problem[] {
   const rowed = draft.reps.filter((rep) => !needsValue(rep));
   const reps = rowed.flatMap((rep) => soundFigures(rep) ?? []);
   if (reps.length < rowed.length) return [];
@@ -38,17 +37,20 @@ const setProblems = remember((draft: Draft): Problem[] => {
       ? 'Intervals need at least two reps with a result.'
       : (totalFault('distance') ?? totalFault('time'));
   return message ? [{ row: SET_ROW, field: 'count', cause: 'missing', message }] : [];
-});
+}
+
+const isThere = ({ cause }: Problem) => cause !== 'missing';
+
+/** A rep without its result is no problem: Save offers to drop it. */
+export const repProblems = (rep: Row) => rowProblems(rep).filter(isThere);
 
 /** `missing` adds what the rower has yet to type, which is only a problem on Save. */
 export function problemsIn(draft: Draft, row: Row, missing: boolean): Problem[] {
   if (row === draft.set) return [...typedProblems(row), ...(missing ? setProblems(draft) : [])];
-  const isPiece = row === draft.piece;
-  if (isPiece && hasReps(draft))
-    return typedProblems(row).filter(({ field }) => !isFigureField(field));
-  if (draft.stopwatch && missing) return [UNCONFIRMED];
-  // A rep without its result is no problem: Save offers to drop it.
-  return rowProblems(row).filter(({ cause }) => cause !== 'missing' || (missing && isPiece));
+  if (row !== draft.piece) return repProblems(row);
+  if (hasReps(draft)) return typedProblems(row).filter(({ field }) => !isFigureField(field));
+  if (!missing) return rowProblems(row).filter(isThere);
+  return draft.stopwatch ? [UNCONFIRMED] : rowProblems(row);
 }
 
 export function problemsOf(draft: Draft): Problem[] {

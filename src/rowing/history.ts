@@ -2,17 +2,17 @@ import { exactSplit } from './figures';
 import { groupBy } from './groupBy';
 import { LIMITS, within } from './limits';
 import { newestFirst, type Log, type Piece } from './piece';
-import { isRound, planOf } from './plan';
+import { isRound, planOf, withPlan } from './plan';
 import { bestOf } from './prs';
-import { remember } from './remember';
+import { cached, remember } from './remember';
 import { formatResultGap } from './stretch';
 import { formatGap, signed } from './wording';
 
-const workoutsOf = remember((log: Log) => groupBy(log, (piece) => planOf(piece).key));
+const workoutsOf = remember((log: Log) => cached((planKey: string) => withPlan(log, planKey)));
 
 /** Every attempt at a workout, newest first. */
 export function attemptsAt(log: Log, planKey: string): Log {
-  return workoutsOf(log).get(planKey) ?? [];
+  return workoutsOf(log)(planKey);
 }
 
 export function bestAttempt(attempts: Log): Piece | undefined {

@@ -3,7 +3,7 @@
 import { MINUTE, parseClock, SECOND } from './clock';
 import type { Effort, Figures } from './figures';
 import { LIMITS } from './limits';
-import { testedBenchmark, type Piece, type Rep } from './piece';
+import { testedBenchmark, type Log, type Piece, type Rep } from './piece';
 import { remember } from './remember';
 import { MEASURES, stretchOf, type Measure, type Stretch } from './stretch';
 
@@ -108,3 +108,16 @@ export const planOf = remember((piece: Piece): Plan => {
     key: `${steps.map(stretchKey).join('')}-${restsBetween(steps).join('-')}`,
   };
 });
+
+/** The pieces with this plan. Most are ruled out by their figures, before their plan is worked out. */
+export function withPlan(log: Log, key: string): Log {
+  if (key.includes('-'))
+    return log.filter((piece) => piece.type === 'intervals' && planOf(piece).key === key);
+  const value = Number.parseInt(key, 10);
+  return log.filter(
+    (piece) =>
+      (piece.distanceM === value ||
+        (piece.timeTenths >= value && piece.timeTenths < value + SECOND)) &&
+      planOf(piece).key === key,
+  );
+}

@@ -31,7 +31,9 @@ export const layoutFaults = (page) =>
   page.evaluate(() => {
     const faults = [];
     const shown = (selector) =>
-      [...document.querySelectorAll(selector)].filter((node) => node.checkVisibility());
+      [...document.querySelectorAll(selector)].filter((node) =>
+        node.checkVisibility({ visibilityProperty: true }),
+      );
     const scrollsSideways = (node) =>
       node && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
 

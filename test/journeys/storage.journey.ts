@@ -38,12 +38,23 @@ test('damaged data is reported and newer data is not opened', async ({ app, page
 
 test('the dev panel loads ten years, of which few rows are mounted, and clears them', async ({
   app,
+  page,
 }) => {
   await app.open();
   await app.tap('dev-open', 'dev-ten-years');
   await expect(app.at('toast')).toContainText('Loaded 3,000 pieces');
   await expect(app.at('log-row').first()).toBeVisible();
-  expect(await app.at('log-row').count()).toBeLessThanOrEqual(60);
+  await app.tap(
+    'log-add',
+    'keypad-5',
+    'keypad-backspace',
+    'nav-back',
+    'tab-prs',
+    'pr-2000m',
+    'history-row',
+  );
+  await expect(app.at('detail')).toBeVisible();
+  expect(await page.getByTestId(/^(log|history)-row$/).count()).toBeLessThanOrEqual(60);
   await app.tap('dev-open', 'dev-clear');
   await expect(app.at('log-empty')).toBeVisible();
 });

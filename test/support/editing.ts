@@ -1,5 +1,6 @@
 import { blankDraft } from '@/draft/draft';
 import { goNext, keyIn, startEditing } from '@/draft/editing';
+import { fieldView, rowView } from '@/draft/rowView';
 import { BACKSPACE } from '@/draft/typing';
 import { NOW } from './pieces';
 
@@ -13,3 +14,5 @@ export function press(editing, keys) {
     editing,
   );
 }
+
+export const viewOf = (editing, { row, field }) => fieldView(rowView(editing, row), field);

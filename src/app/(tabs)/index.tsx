@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AddButton } from '@/components/log/AddButton';
 import { DraftNotices } from '@/components/log/DraftNotices';
@@ -42,7 +42,7 @@ export default function LogRoute() {
   // A new piece ends the search, which might otherwise hide it.
   const query = search && pieces.length <= search.among ? search.query : null;
   const searching = query !== null;
-  const found = searchLog(pieces, useDeferredValue(query ?? ''));
+  const found = searchLog(pieces, query ?? '');
   const look = (text: string) => setSearch({ query: text, among: pieces.length });
 
   return (
@@ -60,17 +60,14 @@ export default function LogRoute() {
         <AddButton />
       </TabHeading>
       {searching && <SearchBar query={query} found={found} onChange={look} />}
-      <LogList
-        pieces={found}
-        empty={searching ? NO_MATCH : NO_PIECES}
-        header={
-          <View style={styles.header}>
-            <DamageNotice />
-            <DraftNotices />
-            {!searching && <WeekCard />}
-          </View>
-        }
-      />
+      <LogList pieces={found}>
+        <View style={styles.header}>
+          <DamageNotice />
+          <DraftNotices />
+          {!searching && <WeekCard />}
+          {found.length === 0 && (searching ? NO_MATCH : NO_PIECES)}
+        </View>
+      </LogList>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { NumberField, type NumberFieldProps } from '@/components/keypad/NumberField';
-import { viewOf } from '@/draft/fieldView';
 import { FIELDS } from '@/draft/fields';
 import type { Place } from '@/draft/row';
+import { fieldView, rowView } from '@/draft/rowView';
 import { useEditing, useEditorActions } from './editorStore';
 
 type Props = Place & Pick<NumberFieldProps, 'wide' | 'unit' | 'testID'> & { label?: string };
@@ -9,7 +9,10 @@ type Props = Place & Pick<NumberFieldProps, 'wide' | 'unit' | 'testID'> & { labe
 /** One field of the open draft. */
 export function DraftField({ row, field, label, ...look }: Props) {
   const place = { row, field };
-  const view = useEditing((editing) => viewOf(editing, place));
+  const view = fieldView(
+    useEditing((editing) => rowView(editing, row)),
+    field,
+  );
   const { focus, type, next } = useEditorActions();
   return (
     <NumberField

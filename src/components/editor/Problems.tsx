@@ -1,6 +1,6 @@
 import { FaultMessage } from '@/components/keypad/FaultMessage';
 import type { FieldName } from '@/draft/fields';
-import { shownProblems } from '@/draft/fieldView';
+import { rowView } from '@/draft/rowView';
 import { useEditing, useEditorActions } from './editorStore';
 
 interface Props {
@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function Problems({ row, field, testID }: Props) {
-  const problems = useEditing((editing) => shownProblems(editing, row));
+  const problems = useEditing((editing) => rowView(editing, row).problems);
   const { type, next } = useEditorActions();
   return problems
     .filter((problem) => !field || problem.field === field)

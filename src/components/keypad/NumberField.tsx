@@ -43,12 +43,9 @@ export function NumberField(props: NumberFieldProps) {
   const face = wide ? 'large' : cellFace;
   const maxScale = wide ? growth.tight : growth.full;
 
-  // A click on the keypad takes a browser's focus away, so each key gives it back.
   useEffect(() => {
     if (focused) input.current?.focus();
-  }, [focused, text]);
-  useEffect(() => {
-    if (!focused && input.current?.isFocused()) input.current.blur();
+    else if (input.current?.isFocused()) input.current.blur();
   }, [focused]);
 
   return (

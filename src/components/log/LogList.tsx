@@ -1,11 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useScrollToTop } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CardSlice } from '@/components/ui/Card';
-import { SHOW_NEW_ROWS } from '@/components/ui/CardList';
 import { Line } from '@/components/ui/Line';
-import { useContentPadding } from '@/components/ui/Screen';
+import { LongList } from '@/components/ui/LongList';
 import { Caption, Eyebrow } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useLogbook';
 import { weekLabel } from '@/rowing/dateLabels';
@@ -37,33 +34,16 @@ function WeekHeading({ monday, meters }: Pick<Week, 'monday' | 'meters'>) {
   );
 }
 
-interface Props {
-  pieces: Log;
-  header: ReactElement;
-  empty: ReactElement;
-}
-
-export function LogList({ pieces, header, empty }: Props) {
-  const list = useRef<FlashListRef<Item>>(null);
-  const padding = useContentPadding();
-  useScrollToTop(list);
+export function LogList({ pieces, children }: { pieces: Log; children: ReactNode }) {
   const items = itemsOf(pieces);
-
   return (
-    <FlashList
-      // A new top piece starts the list afresh, so it is in view and first in reading order.
-      key={pieces[0]?.id}
-      ref={list}
-      data={items}
-      keyExtractor={(item) => (item.kind === 'week' ? item.monday : item.id)}
-      getItemType={(item) => item.kind}
-      contentContainerStyle={padding}
-      maintainVisibleContentPosition={SHOW_NEW_ROWS}
-      keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
+    <LongList
+      items={items}
+      keyOf={(item) => (item.kind === 'week' ? item.monday : item.id)}
+      kindOf={(item) => item.kind}
+      topMark={pieces[0]?.id}
       testID="log-list"
-      renderItem={({ item, index }) =>
+      render={(item, index) =>
         item.kind === 'week' ? (
           <WeekHeading monday={item.monday} meters={item.meters} />
         ) : (
@@ -75,7 +55,9 @@ export function LogList({ pieces, header, empty }: Props) {
           </CardSlice>
         )
       }
-    />
+    >
+      {children}
+    </LongList>
   );
 }
 

@@ -49,7 +49,8 @@ export function RepBars({ piece: { reps } }: { piece: Piece }) {
   }
   const splits = reps.map(({ splitTenths }) => splitTenths);
   const fastest = Math.min(...splits);
-  const spread = Math.max(Math.max(...splits) - fastest, LEAST_SPREAD);
+  const slowest = Math.max(...splits);
+  const spread = Math.max(slowest - fastest, LEAST_SPREAD);
   return (
     <RowCard>
       {reps.map((rep, index) => (

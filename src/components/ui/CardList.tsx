@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
 import { CardSlice } from './Card';
-import { useContentPadding } from './Screen';
+import { LongList } from './LongList';
 
 interface Props<Item> {
   items: readonly Item[];
@@ -13,24 +12,20 @@ interface Props<Item> {
   children: ReactNode;
 }
 
-/** Left on, FlashList would keep a row that is added at the top out of sight. */
-export const SHOW_NEW_ROWS = { disabled: true };
-
 /** A screen whose main part is one card of any number of rows. */
 export function CardList<Item>({ items, keyOf, renderRow, children }: Props<Item>) {
   return (
-    <FlashList
-      data={items}
-      keyExtractor={keyOf}
-      contentContainerStyle={useContentPadding()}
-      maintainVisibleContentPosition={SHOW_NEW_ROWS}
-      ListHeaderComponent={<View style={styles.top}>{children}</View>}
-      renderItem={({ item, index }) => (
+    <LongList
+      items={items}
+      keyOf={keyOf}
+      render={(item, index) => (
         <CardSlice first={index === 0} last={index === items.length - 1}>
           {renderRow(item)}
         </CardSlice>
       )}
-    />
+    >
+      <View style={styles.top}>{children}</View>
+    </LongList>
   );
 }
 

@@ -10,7 +10,6 @@ import { Caption, Text } from './Text';
 
 interface Props {
   title: string;
-  titleFace?: Typeface;
   detail?: string;
   detailTone?: Tone;
   badge?: BadgeProps;
@@ -39,7 +38,7 @@ export function ListRow(props: Props) {
       <View style={[styles.body, !largeText && styles.sideBySide]}>
         <View style={!largeText && styles.words}>
           <View style={styles.titleLine}>
-            <Text face={props.titleFace ?? 'strong'} style={styles.title}>
+            <Text face="strong" style={styles.title}>
               {title}
             </Text>
             {badge && <Badge {...badge} />}
