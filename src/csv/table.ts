@@ -41,7 +41,7 @@ function hasMoreLines(text: string, lines: number): boolean {
   return ['\n', '\r'].some((lineEnd) => text.split(lineEnd, lines + 1).length > lines);
 }
 
-export function readTable(text: string): Table {
+function readTable(text: string): Table {
   if (text.trim() === '') throw new Refusal('Not a recognised logbook export: the file is empty.');
   for (const separator of SEPARATORS) {
     const head = parseCsv(

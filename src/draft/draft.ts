@@ -1,5 +1,6 @@
+import { addDays } from 'date-fns/addDays';
 import { BENCHMARK, type BenchmarkId } from '@/rowing/benchmarks';
-import { stampAt } from '@/rowing/calendar';
+import { stampAt, wallDate } from '@/rowing/calendar';
 import type { FigureField, Figures } from '@/rowing/figures';
 import type { PieceType, Source } from '@/rowing/piece';
 import { remember } from '@/rowing/remember';
@@ -109,4 +110,13 @@ export function prefill(draft: Draft, stretch: Stretch, last?: Figures): Draft {
 export function pickBenchmark(draft: Draft, benchmarkId: BenchmarkId, last?: Figures): Draft {
   const { kind, value } = BENCHMARK[benchmarkId];
   return { ...prefill(draft, { kind, value }, last), type: 'test', benchmarkId };
+}
+
+/** The same time on the next day, or "now" if that is still to come. */
+export function dayLater(draft: Draft): Draft {
+  const next = addDays(wallDate(draft.startedAt), 1);
+  return {
+    ...draft,
+    startedAt: next.getTime() < Date.parse(draft.openedAt) ? stampAt(next) : draft.openedAt,
+  };
 }

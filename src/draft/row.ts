@@ -4,7 +4,7 @@ import { remember } from '@/rowing/remember';
 import { faultOf, FIELD_NAMES, FIELDS, rangeMessage, type Fault, type FieldName } from './fields';
 import { textOf } from './typing';
 
-export type Texts = Partial<Record<FieldName, string>>;
+type Texts = Partial<Record<FieldName, string>>;
 export type Values = Partial<Record<FieldName, number | null>>;
 
 /** The fields of a piece, of one rep, or of the set builder. */

@@ -29,7 +29,7 @@ export interface ImportedRow extends Effort {
 }
 
 /** What a logbook says about an interval workout in place of its reps. */
-export interface ImportedSet {
+interface ImportedSet {
   name: string;
   restTenths: number;
   restDistanceM: number;

@@ -95,6 +95,21 @@ test('Save and add another keeps the date', async ({ app }) => {
   await expect(app.at('detail-drag')).toHaveText('120');
 });
 
+test('a run of past days is typed in with one tap for each date', async ({ app, page }) => {
+  await app.open({ path: '/editor' });
+  await app.tap('editor-date');
+  await app.at('date-picker').fill('2027-01-06T18:00');
+  await app.tap('date-done');
+  for (const title of ['Wed 6 Jan', 'Yesterday']) {
+    await expect(page.getByRole('heading', { name: title })).toBeVisible();
+    await app.keys('5k>20:');
+    await app.tap('editor-save-another');
+    await expect(app.at('editor-distance')).toHaveValue('');
+    await app.tap('editor-next-day');
+  }
+  await expect(app.at('editor-date')).toContainText('Now');
+});
+
 test('a half-typed piece survives the app being killed', async ({ app }) => {
   await app.open({ path: '/editor' });
   await app.keys('6k>241');

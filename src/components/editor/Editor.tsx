@@ -10,7 +10,9 @@ import { hasReps, hasText, type Draft } from '@/draft/draft';
 import { startEditing } from '@/draft/editing';
 import { planSave, unrowedCount } from '@/draft/saving';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useLogbook } from '@/hooks/useLogbook';
+import { useLogbook, useToday } from '@/hooks/useLogbook';
+import { dayOf } from '@/rowing/calendar';
+import { dayLabel } from '@/rowing/dateLabels';
 import type { Piece } from '@/rowing/piece';
 import { unfinish } from '@/rowing/timer';
 import { plural } from '@/rowing/wording';
@@ -42,6 +44,10 @@ export function Editor({ draftKey, opened, onAddAnother }: Props) {
   const book = useLogbook();
   const [store] = useState(() => createStore(() => startEditing(opened.draft)));
   const byReps = useStore(store, ({ draft }) => hasReps(draft));
+  const day = useStore(store, ({ draft }) => dayOf(draft.startedAt));
+  const today = useToday();
+  // The date's chip can be behind the keypad, so any day but today is named up here.
+  const newTitle = day === today ? 'New piece' : dayLabel(day, today);
   const guard = useLeaveGuard(useStore(store, ({ draft }) => worthKeeping(draft, opened)));
   const [asked, setAsked] = useState<Saving | null>(null);
   const closed = useRef(false);
@@ -88,7 +94,7 @@ export function Editor({ draftKey, opened, onAddAnother }: Props) {
   return (
     <EditorContext value={store}>
       <Screen testID="editor">
-        <NavBar closes title={original ? 'Edit piece' : 'New piece'}>
+        <NavBar closes title={original ? 'Edit piece' : newTitle}>
           <Button look="accent" label="Save" onPress={() => save(false)} testID="editor-save" />
         </NavBar>
         <FieldScroll>

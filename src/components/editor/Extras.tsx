@@ -2,11 +2,9 @@ import { useState } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { Line } from '@/components/ui/Line';
 import { PIECE_ROW, textIn } from '@/draft/row';
-import { useToday } from '@/hooks/useLogbook';
-import { momentLabel } from '@/rowing/dateLabels';
 import type { Piece } from '@/rowing/piece';
-import { DateSheet } from './DateSheet';
-import { useEditing, useEditorActions, useEditorStore } from './editorStore';
+import { DateChips } from './DateChips';
+import { useEditorActions, useEditorStore } from './editorStore';
 import { NotesField } from './NotesField';
 import { PieceField } from './PieceFields';
 
@@ -19,29 +17,17 @@ const EXTRAS = [
 
 /** The date, and the optional fields, which stay folded into chips until they are wanted. */
 export function Extras({ original }: { original: Piece | undefined }) {
-  const today = useToday();
   const store = useEditorStore();
   const { focus } = useEditorActions();
-  const startedAt = useEditing(({ draft }) =>
-    draft.startedAt === draft.openedAt ? null : draft.startedAt,
-  );
-  const [pickingDate, setPickingDate] = useState(false);
   const [open, setOpen] = useState(() => {
     const { piece, notes } = store.getState().draft;
     return EXTRAS.filter(({ field }) => (field === 'notes' ? notes : textIn(piece, field)) !== '');
   });
-  const date = startedAt ? momentLabel(startedAt, today) : 'Now';
 
   return (
     <>
       <Line>
-        <Chip
-          icon="calendar-outline"
-          label={date}
-          spokenLabel={`Date: ${date}`}
-          onPress={() => setPickingDate(true)}
-          testID="editor-date"
-        />
+        <DateChips isNew={!original} />
         {EXTRAS.filter((extra) => !open.includes(extra)).map((extra) => (
           <Chip
             key={extra.id}
@@ -62,7 +48,6 @@ export function Extras({ original }: { original: Piece | undefined }) {
           <PieceField key={id} field={field} testID={`editor-${id}`} />
         ),
       )}
-      {pickingDate && <DateSheet onClose={() => setPickingDate(false)} />}
     </>
   );
 }

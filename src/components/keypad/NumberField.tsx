@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { Pressable, StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { Caption, Eyebrow, Text } from '@/components/ui/Text';
 import type { Notation } from '@/draft/notation';
 import { retype } from '@/draft/typing';
@@ -44,6 +44,8 @@ export function NumberField(props: NumberFieldProps) {
   const maxScale = wide ? growth.tight : growth.full;
 
   useEffect(() => {
+    // Android leaves the keyboard up when the focus comes here from the notes.
+    if (focused && Keyboard.isVisible()) Keyboard.dismiss();
     if (focused) input.current?.focus();
     else if (input.current?.isFocused()) input.current.blur();
   }, [focused]);
