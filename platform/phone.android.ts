@@ -14,6 +14,7 @@ import { androidWidget, redrawWidget } from './widget/androidWidget';
 registerWidgetTaskHandler(redrawWidget);
 
 export const phone: PhoneServices = {
+  storage: basics.storage,
   billing: playBilling(playStore(), basics.network),
   cloud: folderStore(driveFolder(driveAuth()), basics.newId),
   health: healthConnect,

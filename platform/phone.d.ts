@@ -2,7 +2,7 @@ import type { Services } from '@/services';
 
 export type PhoneServices = Pick<
   Services,
-  'billing' | 'cloud' | 'health' | 'widget' | 'DatePicker'
+  'storage' | 'billing' | 'cloud' | 'health' | 'widget' | 'DatePicker'
 >;
 
 /** The services that differ between phones: see `phone.ios.ts` and `phone.android.ts`. */

@@ -6,10 +6,12 @@ import { appStoreBilling } from './billing/appStore';
 import { cloudKitFolder } from './cloud/cloudKit';
 import { WheelPicker } from './datePicker/WheelPicker';
 import { healthKit } from './health/healthKit';
+import { iosStorage } from './iosStorage';
 import type { PhoneServices } from './phone';
 import { iosWidget } from './widget/iosWidget';
 
 export const phone: PhoneServices = {
+  storage: iosStorage(basics.storage),
   billing: appStoreBilling(storeKit()),
   cloud: folderStore(cloudKitFolder(cloudZone()), basics.newId),
   health: healthKit,

@@ -13,12 +13,6 @@ export type Writer = (stored: Stored) => Promise<void>;
 /** Android accepts a value over about 2 MB and then cannot read it back. */
 const LONGEST_VALUE = 1_500_000;
 
-/**
- * iOS keeps a value of this length in a file of its own, which it replaces atomically. For one that
- * shrinks below it, iOS deletes the file first, and a kill at that moment would lose the value.
- */
-const SHORTEST_VALUE = 1025;
-
 type Slots = (readonly [slot: string, value: unknown])[];
 
 const logSlots = (stored: Stored): Slots =>
@@ -28,7 +22,7 @@ const deviceSlots = (stored: Stored): Slots => DEVICE_SLOTS.map((slot) => [slot,
 function encode(value: unknown): string {
   const text = JSON.stringify(value instanceof Map ? [...value.values()] : value);
   if (text.length > LONGEST_VALUE) throw new Error('A value is too large to store.');
-  return text.padEnd(SHORTEST_VALUE);
+  return text;
 }
 
 export function createWriter(

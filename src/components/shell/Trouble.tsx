@@ -17,7 +17,8 @@ export function Trouble(props: Omit<ComponentProps<typeof Blank>, 'icon'>) {
 const FAILURES: Record<LoadFailure, { title: string; detail: string }> = {
   unreadable: {
     title: 'Your log could not be opened',
-    detail: 'Nothing has been lost. Check that the phone has some free space, then try again.',
+    detail:
+      'It has been left as it is. Try again; if that fails, free up some space and restart Per500.',
   },
   newer: {
     title: 'Update Per500 to open your log',
