@@ -45,6 +45,8 @@ export type HealthAccess = 'granted' | 'denied' | 'unavailable';
 /** Write only. Writes are upserts by piece id, so a retry never doubles a workout. */
 export interface HealthWriter {
   name: string;
+  /** Where the rower finds the app's permissions. */
+  permissionsPlace: string;
   /** Looks without asking the rower. */
   access(): Promise<HealthAccess>;
   requestPermission(): Promise<HealthAccess>;
@@ -84,7 +86,7 @@ export interface SyncStore {
   account: CloudAccount;
   pull(since: string | null): Promise<Pulled>;
   push(records: readonly LogRecord[], since: string): Promise<string>;
-  compact(since: string): Promise<string>;
+  compact(since: string, when: 'now' | 'whenDue'): Promise<string>;
 }
 
 export interface PickedFile {

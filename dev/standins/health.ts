@@ -35,6 +35,7 @@ export function standInHealth(keep = inMemory) {
 
   const health: HealthWriter = {
     name: 'Health store',
+    permissionsPlace: 'the dev panel',
     access: async () => state.getState().access,
     requestPermission() {
       state.setState(({ timesAsked }) => ({ timesAsked: timesAsked + 1 }));

@@ -55,6 +55,7 @@ async function upsert(piece: Piece) {
 
 export const healthConnect: HealthWriter = {
   name: 'Health Connect',
+  permissionsPlace: 'Health Connect › App permissions',
   access,
   async requestPermission() {
     if (await isReady())

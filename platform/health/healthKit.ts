@@ -59,6 +59,7 @@ async function upsert(piece: Piece) {
 
 export const healthKit: HealthWriter = {
   name: 'Apple Health',
+  permissionsPlace: 'Settings › Privacy & Security › Health',
   access,
   async requestPermission() {
     // The request's own answer does not reveal a denial.

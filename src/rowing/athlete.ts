@@ -50,3 +50,14 @@ export function weightAdjusted({ distanceM, timeTenths, splitTenths }: Figures, 
     splitTenths: Math.floor(splitTenths * factor),
   };
 }
+
+/** A profile with whatever it lacks taken from another. */
+export function filledIn(profile: Profile, other: Profile): Profile {
+  return {
+    ...profile,
+    sex: profile.sex === 'unset' ? other.sex : profile.sex,
+    birthYear: profile.birthYear ?? other.birthYear,
+    weightKg: profile.weightKg ?? other.weightKg,
+    maxHrEntered: profile.maxHrEntered ?? other.maxHrEntered,
+  };
+}

@@ -3,7 +3,7 @@ import { CloudError } from '@/sync/cloudFolder';
 import { sampleLog, TEN_YEARS } from '../../dev/sampleLog';
 import { idsIn, recordsOf, relaunch, syncingPhone } from '../../test/support/phone';
 import { NOW, piece } from '../../test/support/pieces';
-import { changeProfile } from './athlete';
+import { changeProfile, profileIn } from './athlete';
 import { followHealth, setHealthEnabled } from './health';
 import { waitingForSync } from './marks';
 import { deletePiece, pieceIn, savePiece } from './pieces';
@@ -146,4 +146,25 @@ test('heart rate and the profile can be kept out of the cloud without being lost
   expect([...cloud.values()].join()).not.toMatch(/"avgHr":\d|weightKg/);
   expect(pieceIn(a.getState(), 'a')).toMatchObject({ notes: 'edited', avgHr: 171 });
   expect(waiting(a)).toBe(0);
+});
+
+test("a deleted piece's notes leave the cloud", async () => {
+  const cloud = new Map();
+  const book = await syncingPhone(cloud);
+  await logAndSync(book, 'a', { notes: 'private' });
+  await deletePiece(book, book.getState().pieces[0]);
+  await syncNow(book);
+  expect([...cloud.values()]).toEqual([expect.not.stringContaining('private')]);
+});
+
+test('a weight typed on a new phone does not wipe the rest of the profile', async () => {
+  const cloud = new Map();
+  const [old, fresh] = [
+    await syncingPhone(cloud),
+    await syncingPhone(cloud, { now: () => NOW + 1000 }),
+  ];
+  await changeProfile(old, { sex: 'f', birthYear: 1990, weightKg: 60 });
+  await changeProfile(fresh, { weightKg: 61 });
+  for (const book of [old, fresh, old]) await syncNow(book);
+  expect(profileIn(old.getState())).toMatchObject({ sex: 'f', birthYear: 1990, weightKg: 61 });
 });

@@ -1,9 +1,12 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import { filledIn } from '@/rowing/athlete';
 import type { LogRecord } from '@/rowing/record';
 import type { Pulled } from '@/services';
 import type { DeviceData } from '@/storage/deviceSchema';
 import { allEntries, entryIn } from '@/storage/shards';
 import { withoutBodyData, withOwnBodyData } from '@/sync/bodyData';
 import { newestOf, supersedes } from '@/sync/merge';
+import { profileIn } from './athlete';
 import { commit } from './commit';
 import type { Logbook, LogbookState, SyncPause } from './logbook';
 import { setMarks, waitingForSync } from './marks';
@@ -49,6 +52,13 @@ function takeIn(book: Logbook, { records, everything }: Pulled) {
   }
 }
 
+/** Profiles that meet for the first time are not edits of each other, so neither wipes the other. */
+function joinProfiles(book: Logbook, records: readonly LogRecord[]) {
+  const winner = profileIn(book.getState());
+  const joined = records.filter((record) => record.kind === 'profile').reduce(filledIn, winner);
+  if (!shallow(joined, winner)) commit(book, [joined], 'rower');
+}
+
 /** Pulls, pushes and compacts. It returns why it stopped short, or rejects with the cloud's error. */
 export async function syncRound(book: Logbook, consent: Consent): Promise<SyncPause | null> {
   const { cloud, network, now } = book.services;
@@ -67,7 +77,9 @@ export async function syncRound(book: Logbook, consent: Consent): Promise<SyncPa
   const pulled = await cloud.pull(last.account === account ? last.cursor : null);
   if ((await cloud.account.id(false)) !== account) return 'accountChanged';
   if (!syncIsOn(book.getState())) return null;
+  const own = profileIn(book.getState());
   takeIn(book, pulled);
+  if (last.account !== account) joinProfiles(book, [own, ...pulled.records]);
 
   const waiting = waitingForSync(book.getState().shards).map(({ record }) => record);
   if (!(await bookmark({ account, cursor: pulled.cursor, unreadable: pulled.unreadable })))
@@ -79,7 +91,11 @@ export async function syncRound(book: Logbook, consent: Consent): Promise<SyncPa
   setMarks(book, waiting, { syncWaiting: false });
   await bookmark({ cursor, lastAt: now() });
 
-  const compacted = await cloud.compact(cursor);
+  // A deleted piece's notes stay in older batches until those are merged away.
+  const compacted = await cloud.compact(
+    cursor,
+    waiting.some(({ kind }) => kind === 'tombstone') ? 'now' : 'whenDue',
+  );
   if (compacted !== cursor) await bookmark({ cursor: compacted });
   return null;
 }

@@ -81,15 +81,16 @@ export function folderStore(folder: CloudFolder, newName: () => string, sizes = 
 
     push: async (records, since) => cursorOf([...appliedIn(since), ...(await upload(records))]),
 
-    async compact(since) {
+    async compact(since, when) {
       const applied = appliedIn(since);
       const sound = applied.filter(({ unreadable }) => unreadable === 0);
       const needed = Math.ceil(
         sound.reduce((sum, { length }) => sum + length, 0) / sizes.batchBytes,
       );
+      const due = when === 'now' ? sound.length > 1 : sound.length - needed >= sizes.spare;
       const batches = new Map<string, Batch>();
       if (
-        sound.length - needed < sizes.spare ||
+        !due ||
         !(await readInto(
           batches,
           sound.map(({ name }) => name),

@@ -7,7 +7,7 @@ import { SettingRow } from './SettingRow';
 
 export function HealthRow() {
   const book = useLogbook();
-  const { name, openSettings } = book.services.health;
+  const { name, permissionsPlace, openSettings } = book.services.health;
   const enabled = useLogState(({ settings }) => settings.healthEnabled);
   const access = useLogState((state) => state.healthAccess);
   return (
@@ -25,7 +25,7 @@ export function HealthRow() {
           <Notice
             tone="amber"
             title="Permission is off"
-            detail={`Allow Per500 to write workouts in ${name}, then turn this on again.`}
+            detail={`Allow Per500 to write workouts in ${permissionsPlace}, then turn this on again.`}
             testID="health-notice"
           >
             <Button label="Open settings" onPress={openSettings} testID="health-open-settings" />
