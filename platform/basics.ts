@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import type { Services } from '@/services';
+
+const isOnline = ({ isConnected, isInternetReachable }: NetworkState) =>
+  isConnected !== false && isInternetReachable !== false;
 
 /** The services whose real versions also work in a browser. */
 export const basics = {
@@ -9,12 +12,14 @@ export const basics = {
   newId: randomUUID,
   now: () => Date.now(),
   network: {
-    async isOnline() {
-      const { isConnected, isInternetReachable } = await getNetworkStateAsync();
-      return isConnected !== false && isInternetReachable !== false;
-    },
+    isOnline: () => getNetworkStateAsync().then(isOnline),
     onChange(listener) {
-      const subscription = addNetworkStateListener(listener);
+      // Android also reports changes that leave the phone as online as it was.
+      let before: boolean | undefined;
+      const subscription = addNetworkStateListener((state) => {
+        if (isOnline(state) !== before) listener();
+        before = isOnline(state);
+      });
       return () => subscription.remove();
     },
   },

@@ -76,3 +76,9 @@ export const typeface = {
 } satisfies Record<string, TextStyle>;
 
 export type Typeface = keyof typeof typeface;
+
+/** Without its line height, which makes the text of an input sit low on iOS. */
+export function inputFace(name: Typeface): TextStyle {
+  const { fontFamily, fontSize, fontVariant } = typeface[name];
+  return { fontFamily, fontSize, fontVariant };
+}

@@ -117,3 +117,12 @@ test("the price is the store's own, or absent", async () => {
   expect(await appStoreBilling({ price: answers('12,99 €') }).price()).toBe('12,99 €');
   expect(await play({ price: down }).price()).toBeNull();
 });
+
+test('Ask to Buy stays pending though the App Store lists nothing', async () => {
+  const book = await openPhone({
+    billing: appStoreBilling({ purchase: answers('pending'), entitlement: answers('none') }),
+  });
+  await askStore(book, 'purchaseUnlock');
+  await askStore(book, 'isOwned');
+  expect(book.getState().purchasePending).toBe(true);
+});

@@ -7,6 +7,15 @@ import { NewerDataError } from '@/storage/load';
 
 export type LoadFailure = 'newer' | 'unreadable';
 
+const opened = new WeakMap<Services, Promise<Logbook>>();
+
+/** Android mounts the app again when, say, the text size changes. Two open logs would overwrite each other. */
+function openOnce(services: Services): Promise<Logbook> {
+  const opening = opened.get(services)?.catch(() => openLogbook(services)) ?? openLogbook(services);
+  opened.set(services, opening);
+  return opening;
+}
+
 /** Opens the log and keeps it in step with the app's trips to the background. */
 export function useOpenLogbook(services: Services) {
   const [book, setBook] = useState<Logbook | null>(null);
@@ -14,7 +23,7 @@ export function useOpenLogbook(services: Services) {
 
   useEffect(() => {
     if (book || failure) return;
-    openLogbook(services).then(setBook, (error: unknown) =>
+    openOnce(services).then(setBook, (error: unknown) =>
       setFailure(error instanceof NewerDataError ? 'newer' : 'unreadable'),
     );
   }, [book, failure, services]);

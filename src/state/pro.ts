@@ -17,12 +17,13 @@ function unlockedBy(answer: Ownership, question: Question): boolean | null {
 
 export async function askStore(book: Logbook, question: Question): Promise<Ownership> {
   const answer = await book.services.billing[question]();
-  if (answer.status !== 'error') {
-    book.setState({ purchasePending: answer.status === 'notOwned' && answer.reason === 'pending' });
-  }
+  if (answer.status === 'notOwned' && answer.reason === 'pending')
+    book.setState({ purchasePending: true });
   const proUnlocked = unlockedBy(answer, question);
   if (proUnlocked === null) return answer;
 
+  // Only a definite answer ends the wait: the App Store does not list what is pending.
+  book.setState({ purchasePending: false });
   if (proUnlocked !== book.getState().settings.proUnlocked) {
     showToast(
       book,

@@ -1,8 +1,16 @@
 import { router } from 'expo-router';
 import { readdirSync } from 'node:fs';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import {
+  act,
+  fireEvent,
+  renderHook,
+  renderRouter,
+  screen,
+  waitFor,
+} from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { Shell } from '@/components/shell/Shell';
+import { useOpenLogbook } from '@/hooks/useOpenLogbook';
 import { weeklyGoal } from '@/rowing/goals';
 import { sampleLog } from '../../dev/sampleLog';
 import { headlessServices, PRO, storedValues } from '../../dev/standins/headless';
@@ -87,4 +95,16 @@ test("the system's Back asks before it discards a run", async () => {
   act(() => router.back());
   await tap('confirm-yes');
   expect(await screen.findByTestId('log-odometer')).toBeOnTheScreen();
+});
+
+test('mounting the app again keeps the one open log', async () => {
+  const services = headlessServices();
+  const books = [];
+  for (let mount = 0; mount < 2; mount++) {
+    const { result, unmount } = renderHook(() => useOpenLogbook(services));
+    await waitFor(() => expect(result.current.book).not.toBeNull());
+    books.push(result.current.book);
+    unmount();
+  }
+  expect(books[1]).toBe(books[0]);
 });

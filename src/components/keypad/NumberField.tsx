@@ -1,10 +1,10 @@
 import { useEffect, useRef } from 'react';
-import { Keyboard, Pressable, StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, Platform, Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { Caption, Eyebrow, Text } from '@/components/ui/Text';
 import type { Notation } from '@/draft/notation';
 import { retype } from '@/draft/typing';
 import { useScreenFit } from '@/hooks/useScreenFit';
-import { color, corner, growth, size, space, typeface } from '@/theme';
+import { color, corner, growth, inputFace, size, space } from '@/theme';
 import { useInView } from './FieldScroll';
 
 const LONGEST_IN_CELL = '59:59.9'.length;
@@ -45,7 +45,7 @@ export function NumberField(props: NumberFieldProps) {
 
   useEffect(() => {
     // Android leaves the keyboard up when the focus comes here from the notes.
-    if (focused && Keyboard.isVisible()) Keyboard.dismiss();
+    if (focused && Platform.OS === 'android' && Keyboard.isVisible()) Keyboard.dismiss();
     if (focused) input.current?.focus();
     else if (input.current?.isFocused()) input.current.blur();
   }, [focused]);
@@ -85,7 +85,9 @@ export function NumberField(props: NumberFieldProps) {
           autoComplete="off"
           autoCorrect={false}
           selectTextOnFocus={text !== '' && (selected || !focused)}
-          selection={focused && selected ? { start: 0, end: shown.length } : undefined}
+          selection={
+            focused ? { start: selected ? 0 : shown.length, end: shown.length } : undefined
+          }
           selectionColor={color.accent}
           blurOnSubmit={false}
           maxFontSizeMultiplier={maxScale}
@@ -95,7 +97,7 @@ export function NumberField(props: NumberFieldProps) {
           testID={props.testID}
           style={[
             styles.input,
-            typeface[face],
+            inputFace(face),
             {
               color: locked ? color.calculated : color.text,
               textAlign: wide || ending ? 'right' : 'center',

@@ -3,7 +3,7 @@ import { openEditor } from '@/components/piece/links';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useLogState, useToday } from '@/hooks/useLogbook';
-import { momentLabel } from '@/rowing/dateLabels';
+import { dayLabel } from '@/rowing/dateLabels';
 import { TYPE_LABEL } from '@/rowing/piece';
 import { dotted } from '@/rowing/wording';
 
@@ -17,7 +17,7 @@ export function DraftNotices() {
       key={key}
       tone="amber"
       title="You have an unsaved piece"
-      detail={dotted(TYPE_LABEL[draft.type], momentLabel(draft.startedAt, today))}
+      detail={dotted(TYPE_LABEL[draft.type], dayLabel(draft.startedAt, today))}
     >
       <Button label="Continue" onPress={() => openEditor(key)} testID="log-draft" />
     </Notice>

@@ -26,9 +26,11 @@ export function SearchBar({ query, found, onChange }: Props) {
         onChangeText={onChange}
         testID="log-search-input"
       />
-      <Caption role="status" aria-live="polite" testID="log-search-summary">
-        {dotted(plural(found.length, 'piece'), formatMeters(totalMeters(found)))}
-      </Caption>
+      <View role="status" aria-live="polite">
+        <Caption testID="log-search-summary">
+          {dotted(plural(found.length, 'piece'), formatMeters(totalMeters(found)))}
+        </Caption>
+      </View>
     </View>
   );
 }

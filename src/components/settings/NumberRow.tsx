@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import type { FormSpec } from '@/components/keypad/useKeypadForm';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
@@ -10,6 +11,9 @@ import { faultOf } from '@/draft/fields';
 import { DECIMAL } from '@/draft/notation';
 import { textOf } from '@/draft/typing';
 import { SettingRow } from './SettingRow';
+
+/** Android shows no keyboard for a field that is focused before its dialog is. */
+const FOCUS_DELAY_MS = 100;
 
 interface Props {
   icon: IconName;
@@ -25,6 +29,7 @@ interface Props {
 /** A row that opens a sheet for one number. */
 export function NumberRow({ icon, spec, value, shown = 'Not set', help, onSave, testID }: Props) {
   const [typed, setTyped] = useState<{ text: string; fault?: string } | null>(null);
+  const input = useRef<TextInput>(null);
   const current = textOf(spec.notation, value);
   const label = spec.unit ? `${spec.label} in ${spec.unit}` : spec.label;
 
@@ -46,10 +51,14 @@ export function NumberRow({ icon, spec, value, shown = 'Not set', help, onSave, 
         testID={testID}
       />
       {typed && (
-        <Sheet title={label} onClose={() => setTyped(null)}>
+        <Sheet
+          title={label}
+          onShow={() => setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS)}
+          onClose={() => setTyped(null)}
+        >
           <Caption>{help}</Caption>
           <TextField
-            autoFocus
+            ref={input}
             label={label}
             inputMode={spec.notation === DECIMAL ? 'decimal' : 'numeric'}
             selectTextOnFocus={current !== ''}

@@ -1,11 +1,12 @@
 import { useSegments } from 'expo-router';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Caption, Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLogbook, useLogState } from '@/hooks/useLogbook';
-import { dotted, spoken } from '@/rowing/wording';
+import { dotted } from '@/rowing/wording';
 import type { Toast } from '@/state/logbook';
 import { showToast } from '@/state/toast';
 import { color, corner, size, space, type Tone } from '@/theme';
@@ -25,9 +26,9 @@ export function Toaster() {
   // Away from the tabs, a keypad may take up the foot of the screen.
   const edge = useSegments()[0] === '(tabs)' ? 'bottom' : 'top';
 
+  useAnnouncement(dotted(toast?.title, toast?.detail));
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(spoken(dotted(toast.title, toast.detail)));
     const timer = setTimeout(() => showToast(book, null), LOOKS[toast.tone].ms);
     return () => clearTimeout(timer);
   }, [book, toast]);

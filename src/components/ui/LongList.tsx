@@ -49,7 +49,7 @@ export function LongList<Item>({
       keyExtractor={(item, index) => keyOf(item, screenful + index)}
       getItemType={kindOf}
       renderItem={({ item, index }) => render(item, screenful + index)}
-      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolled(true)}
       contentContainerStyle={padding}
       maintainVisibleContentPosition={KEEP_OFFSET}
       keyboardShouldPersistTaps="handled"

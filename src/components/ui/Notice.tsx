@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { dotted } from '@/rowing/wording';
 import { corner, space, tint, type Tone } from '@/theme';
 import { Line } from './Line';
 import { Text } from './Text';
@@ -14,9 +16,10 @@ interface Props {
 }
 
 export function Notice({ tone, title, detail, children, testID }: Props) {
+  useAnnouncement(dotted(title, detail));
   return (
     <View style={[styles.notice, tint(tone)]} testID={testID}>
-      <View accessible role="alert" aria-live="polite">
+      <View accessible role="alert">
         <Text face="strong" tone={tone}>
           {title}
         </Text>

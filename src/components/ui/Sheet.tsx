@@ -40,10 +40,11 @@ export function SheetPanel({ children, overTabs, testID }: PanelProps) {
 interface Props extends PanelProps {
   title: string;
   onClose(): void;
+  onShow?(): void;
 }
 
 /** A modal sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, children, testID }: Props) {
+export function Sheet({ title, onClose, onShow, children, testID }: Props) {
   const { top } = useSafeAreaInsets();
   return (
     <Modal
@@ -52,6 +53,7 @@ export function Sheet({ title, onClose, children, testID }: Props) {
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}
+      onShow={onShow}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable

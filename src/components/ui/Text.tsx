@@ -1,4 +1,5 @@
 import { Text as NativeText, type TextProps } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { color, growth, typeface, type Tone, type Typeface } from '@/theme';
 
 interface Props extends TextProps {
@@ -28,6 +29,7 @@ export function Caption(props: Props) {
   return <Text face="small" tone="muted" {...props} />;
 }
 
-export function ErrorText(props: Props) {
-  return <Text role="alert" aria-live="polite" face="small" tone="error" {...props} />;
+export function ErrorText(props: Props & { children: string }) {
+  useAnnouncement(props.children);
+  return <Text role="alert" face="small" tone="error" {...props} />;
 }

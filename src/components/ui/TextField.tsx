@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { color, corner, growth, size, space, typeface } from '@/theme';
+import { color, corner, growth, inputFace, size, space } from '@/theme';
 
 interface Props extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+  ref?: Ref<TextInput>;
   label: string;
   invalid?: boolean;
   onFocusChange?(focused: boolean): void;
@@ -29,7 +30,7 @@ export function TextField({ label, invalid, onFocusChange, style, ...props }: Pr
       onBlur={() => changeFocus(false)}
       style={[
         styles.field,
-        typeface.body,
+        inputFace('body'),
         focused && styles.focused,
         invalid && styles.invalid,
         style,
