@@ -1,4 +1,5 @@
-import { piece } from '../support/pieces';
+import { ONE_SEASON, sampleLog } from '../../dev/sampleLog';
+import { NOW, piece } from '../support/pieces';
 import { expect, test } from './app';
 
 test('a failed write says so, keeps the piece and is retried', async ({ app, page }) => {
@@ -57,4 +58,30 @@ test('the dev panel loads ten years, of which few rows are mounted, and clears t
   expect(await page.getByTestId(/^(log|history)-row$/).count()).toBeLessThanOrEqual(60);
   await app.tap('dev-open', 'dev-clear');
   await expect(app.at('log-empty')).toBeVisible();
+});
+
+test('a long log scrolls to its oldest piece, keeps its place after a delete, and can then be searched', async ({
+  app,
+  page,
+}) => {
+  const oldest = piece(1234, '5:00', { day: '2020-01-01' });
+  await app.open({
+    records: [
+      ...sampleLog(ONE_SEASON, NOW, 1),
+      piece(4321, '20:00', { day: '2020-01-02' }),
+      oldest,
+    ],
+  });
+  const row = (text) => app.at('log-row').filter({ hasText: text });
+  await app.at('log-list').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 50_000);
+    await expect(row('1,234 m · 5:00.0')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await row('1,234 m · 5:00.0').click();
+  await app.tap('detail-delete', 'confirm-yes');
+  await expect(row('4,321 m · 20:00.0')).toBeInViewport();
+  await app.tap('log-search');
+  await app.at('log-search-input').fill('4321');
+  await expect(app.at('log-row')).toHaveCount(1);
 });

@@ -1,7 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { TabBar, TABS } from '@/components/shell/TabBar';
+import { useResumeRun } from '@/components/timer/useResumeRun';
 
 export default function TabsLayout() {
+  useResumeRun();
   return (
     <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       {TABS.map(({ route }) => (

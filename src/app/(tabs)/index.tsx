@@ -7,7 +7,6 @@ import { SearchBar } from '@/components/log/SearchBar';
 import { WeekCard } from '@/components/log/WeekCard';
 import { openEditor } from '@/components/piece/links';
 import { DamageNotice } from '@/components/shell/StorageNotices';
-import { useResumeRun } from '@/components/timer/useResumeRun';
 import { Blank } from '@/components/ui/Blank';
 import { Button } from '@/components/ui/Button';
 import { TabHeading } from '@/components/ui/Headings';
@@ -36,7 +35,6 @@ const NO_MATCH = (
 );
 
 export default function LogRoute() {
-  useResumeRun();
   const pieces = usePieces();
   const [search, setSearch] = useState<{ query: string; among: number } | null>(null);
   // A new piece ends the search, which might otherwise hide it.
@@ -60,7 +58,7 @@ export default function LogRoute() {
         <AddButton />
       </TabHeading>
       {searching && <SearchBar query={query} found={found} onChange={look} />}
-      <LogList pieces={found}>
+      <LogList pieces={found} query={query}>
         <View style={styles.header}>
           <DamageNotice />
           <DraftNotices />

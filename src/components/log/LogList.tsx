@@ -34,14 +34,20 @@ function WeekHeading({ monday, meters }: Pick<Week, 'monday' | 'meters'>) {
   );
 }
 
-export function LogList({ pieces, children }: { pieces: Log; children: ReactNode }) {
+interface Props {
+  pieces: Log;
+  query: string | null;
+  children: ReactNode;
+}
+
+export function LogList({ pieces, query, children }: Props) {
   const items = itemsOf(pieces);
   return (
     <LongList
       items={items}
       keyOf={(item) => (item.kind === 'week' ? item.monday : item.id)}
       kindOf={(item) => item.kind}
-      topMark={pieces[0]?.id}
+      topMark={`${query} ${pieces[0]?.id}`}
       testID="log-list"
       render={(item, index) =>
         item.kind === 'week' ? (

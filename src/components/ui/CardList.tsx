@@ -13,7 +13,7 @@ interface Props<Item> {
 }
 
 /** A screen whose main part is one card of any number of rows. */
-export function CardList<Item>({ items, keyOf, renderRow, children }: Props<Item>) {
+export function CardList<Item extends object>({ items, keyOf, renderRow, children }: Props<Item>) {
   return (
     <LongList
       items={items}

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { Fragment, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useContentPadding } from './Screen';
 
@@ -14,8 +14,8 @@ interface Props<Item> {
   /** Only items of one kind are recycled into each other. */
   kindOf?(item: Item): string;
   render(item: Item, index: number): ReactElement;
-  /** The list returns to its top when this changes. */
-  topMark?: unknown;
+  /** The list starts again from its top when this changes. */
+  topMark?: string;
   /** Scrolls with the list, above it. */
   children: ReactNode;
   testID?: string;
@@ -26,7 +26,7 @@ interface Props<Item> {
  * plainly, in reading order and with nothing to measure; the rest is recycled, and is not even
  * laid out until the rower scrolls.
  */
-export function LongList<Item>({
+export function LongList<Item extends object>({
   items,
   keyOf,
   kindOf,
@@ -35,21 +35,32 @@ export function LongList<Item>({
   children,
   testID,
 }: Props<Item>) {
-  const list = useRef<FlashListRef<Item>>(null);
-  const [scrolled, setScrolled] = useState(false);
+  const list = useRef<FlashListRef<Item | null>>(null);
   const screenful = Math.ceil(useWindowDimensions().height / LEAST_ITEM_HEIGHT);
   const padding = useContentPadding();
   useScrollToTop(list);
-  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [topMark]);
+
+  // FlashList can crash when its data gets shorter. So its length only grows, with blanks for
+  // what was deleted, and starting again takes a new list.
+  const [laid, setLaid] = useState({ topMark, length: 0, generation: 0 });
+  if (laid.topMark !== topMark)
+    setLaid({ topMark, length: 0, generation: laid.generation + Math.sign(laid.length) });
+  else if (laid.length > 0 && laid.length < items.length)
+    setLaid({ ...laid, length: items.length });
+  const rest = Array.from(
+    { length: laid.length - screenful },
+    (_, index) => items[screenful + index] ?? null,
+  );
 
   return (
     <FlashList
+      key={laid.generation}
       ref={list}
-      data={scrolled ? items.slice(screenful) : []}
-      keyExtractor={(item, index) => keyOf(item, screenful + index)}
-      getItemType={kindOf}
-      renderItem={({ item, index }) => render(item, screenful + index)}
-      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolled(true)}
+      data={rest}
+      keyExtractor={(item, index) => (item ? keyOf(item, screenful + index) : `blank ${index}`)}
+      getItemType={(item) => (item ? kindOf?.(item) : 'blank')}
+      renderItem={({ item, index }) => item && render(item, screenful + index)}
+      onScroll={() => laid.length === 0 && setLaid({ ...laid, length: items.length })}
       contentContainerStyle={padding}
       maintainVisibleContentPosition={KEEP_OFFSET}
       keyboardShouldPersistTaps="handled"
