@@ -38,7 +38,7 @@ async function main() {
   await take('log', '/');
   await take('piece', `/piece/${log.find(({ reps }) => reps.length === 4)?.id}`);
   await take('trends', '/trends');
-  await take('editor', '/editor', '10000\n40474');
+  await take('editor', '/editor', '10000\n41274');
   await browser.close();
   close();
 }

@@ -1,4 +1,5 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { UnsavedBar } from '@/components/shell/StorageNotices';
 import { Toaster } from '@/components/shell/Toaster';
@@ -16,12 +17,18 @@ export default function RootLayout() {
   const task = { animation: still ? 'none' : 'fade_from_bottom', animationDuration: 150 } as const;
   return (
     <ThemeProvider value={THEME}>
-      <Stack screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}>
-        <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="editor" options={task} />
-      </Stack>
+      <View style={styles.screens}>
+        <Stack screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="editor" options={task} />
+        </Stack>
+        <Toaster />
+      </View>
       <UnsavedBar />
-      <Toaster />
     </ThemeProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});

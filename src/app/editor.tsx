@@ -3,18 +3,29 @@ import { useState } from 'react';
 import { Editor } from '@/components/editor/Editor';
 import { Gone } from '@/components/shell/Gone';
 import { useLogbook } from '@/hooks/useLogbook';
-import { draftAfter, NEW_DRAFT, openDraft } from '@/state/drafts';
+import { draftAfter, keepDraft, NEW_DRAFT, openDraft, type OpenedDraft } from '@/state/drafts';
 
 function Drafts({ draftKey }: { draftKey: string }) {
   const book = useLogbook();
-  const [opened, setOpened] = useState(() => openDraft(book, draftKey));
+  const [{ opened, turn }, setCurrent] = useState(() => ({
+    opened: openDraft(book, draftKey),
+    turn: 0,
+  }));
+  const open = (next: OpenedDraft | null) => setCurrent({ opened: next, turn: turn + 1 });
+
+  function startOver() {
+    keepDraft(book, draftKey, null);
+    open(openDraft(book, draftKey));
+  }
+
   if (!opened) return <Gone what="piece" />;
   return (
     <Editor
-      key={opened.draft.pieceId}
+      key={turn}
       draftKey={draftKey}
       opened={opened}
-      onAddAnother={(saved) => setOpened(draftAfter(book, saved))}
+      onAddAnother={(saved) => open(draftAfter(book, saved))}
+      onStartOver={startOver}
     />
   );
 }

@@ -10,6 +10,7 @@ import {
   enteredIn,
   PIECE_ROW,
   SET_ROW,
+  textIn,
   valueIn,
   valuesOf,
   withText,
@@ -21,6 +22,8 @@ import {
 export interface Draft {
   /** Fixed when the editor opens, so saving twice makes one piece. */
   pieceId: string;
+  /** The `updatedAt` of the piece that it edits. */
+  basedOn: number | null;
   source: Source;
   type: PieceType;
   benchmarkId: BenchmarkId | null;
@@ -29,8 +32,8 @@ export interface Draft {
   openedAt: string;
   notes: string;
   piece: Row;
-  /** The figure that a chip filled in, which the next chip takes out again. */
-  prefill: Stretch | null;
+  /** The figure that a chip filled in, and the text that the next chip puts back in its place. */
+  prefill: (Stretch & { displaced: string }) | null;
   /** True while the time is the timer's own and the rower has not confirmed it. */
   stopwatch: boolean;
   set: Row;
@@ -47,6 +50,7 @@ export function blankDraft(pieceId: string, now: number): Draft {
   const openedAt = stampAt(now);
   return {
     pieceId,
+    basedOn: null,
     source: 'manual',
     type: 'steady',
     benchmarkId: null,
@@ -100,11 +104,12 @@ export function prefill(draft: Draft, stretch: Stretch, last?: Figures): Draft {
   const earlier = draft.prefill;
   let { piece } = draft;
   if (earlier && valueIn(piece, earlier.kind) === earlier.value) {
-    piece = withText(piece, earlier.kind, '');
+    piece = withText(piece, earlier.kind, earlier.displaced);
   }
+  const displaced = textIn(piece, stretch.kind);
   piece = withValue({ ...piece, hints: last ? valuesOf(last) : {} }, stretch.kind, stretch.value);
   if (enteredIn(piece).length > 2) piece = withText(piece, 'split', '');
-  return { ...draft, piece, prefill: stretch };
+  return { ...draft, piece, prefill: { ...stretch, displaced } };
 }
 
 export function pickBenchmark(draft: Draft, benchmarkId: BenchmarkId, last?: Figures): Draft {

@@ -81,3 +81,11 @@ test('notes and the start have their limits', () => {
   expect(startFault('2027-01-08T13:00:00+01:00', NOW)).toBeNull();
   expect(startFault('2027-01-08T12:01:00+00:00', NOW)).toContain('future');
 });
+
+test('a result comes back after a mis-tapped benchmark', () => {
+  const typed = press(pick(newEditing(), '5000m'), '19300');
+  expect(pick(pick(typed, '30min'), '5000m').draft.piece.texts).toEqual({
+    distance: '5000',
+    time: '19:30.0',
+  });
+});

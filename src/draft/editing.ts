@@ -1,6 +1,6 @@
 import { rowOf, withRow, type Draft } from './draft';
 import { nextPlace, samePlace } from './focus';
-import { fill, resizeSet, spreadSet, withReps } from './reps';
+import { applySet, fill, withReps } from './reps';
 import { calculatedIn, isFigureField, textIn, tidied, withText, type Place, type Row } from './row';
 import { pressKey } from './typing';
 
@@ -27,8 +27,7 @@ function leaveField({ draft, focus }: Editing): Draft {
   const row = focus && rowOf(draft, focus.row);
   if (!row) return draft;
   const left = withRow(draft, tidied(row, focus.field));
-  // Not on each key: on the way to 20, the 2 would drop every rep after the second.
-  return focus.field === 'count' ? resizeSet(left) : left;
+  return row === draft.set ? applySet(left, focus.field) : left;
 }
 
 export function focusOn(editing: Editing, focus: Place | null): Editing {
@@ -51,8 +50,7 @@ function withTyped(draft: Draft, row: Row, { field }: Place, text: string): Draf
   if (draft.stopwatch && field === 'time') return { ...typed, stopwatch: false };
   if (draft.stopwatch && field === 'split')
     return { ...typed, stopwatch: false, piece: withText(typed.piece, 'time', '') };
-  if (row === draft.piece) return typed;
-  if (row === draft.set) return field === 'count' ? typed : spreadSet(typed, field);
+  if (row === draft.piece || row === draft.set) return typed;
   if (field === draft.work || field === 'rest') return withReps(typed, typed.reps);
   return isFigureField(field) ? { ...typed, bySplit: field === 'split' } : typed;
 }

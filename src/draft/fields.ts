@@ -46,7 +46,7 @@ export function rangeMessage(spec: FieldSpec, limit: Limit): string {
 }
 
 /** `700` and `145` are times typed without their tenths. */
-function withTenths(spec: FieldSpec, text: string, limit: Limit): string | undefined {
+export function withTenths(spec: FieldSpec, text: string, limit: Limit): string | undefined {
   if (spec.notation !== TIME || !/^\d+$/.test(text)) return undefined;
   const value = TIME.read(`${text}0`);
   return value !== null && within(value, limit) ? TIME.write(value) : undefined;

@@ -20,6 +20,7 @@ export function draftOfPiece(piece: Piece, now: number): Draft {
   const row = savedRow(PIECE_ROW, piece, extras);
   const draft = {
     ...blankDraft(piece.id, now),
+    basedOn: piece.updatedAt,
     source,
     type,
     benchmarkId,
@@ -39,10 +40,15 @@ export function draftOfPiece(piece: Piece, now: number): Draft {
 export function repeat(draft: Draft, last: Piece): Draft {
   const plan = planOf(last);
   const typed = { ...draft, type: last.type, benchmarkId: last.benchmarkId };
-  if (plan.shape === 'named') return typed;
+  if (plan.shape === 'named') return addReps(withReps(typed, []), plan.count ?? 0);
   if (plan.shape === 'single') {
     return { ...prefill(typed, plan.stretch, last), bySplit: typedBySplit(last) };
   }
+  // A logbook has sets of one rep, which are rowed again as a single piece.
+  const [only, second] = plan.steps;
+  if (only && !second)
+    return prefill({ ...typed, type: 'steady' }, { kind: only.kind, value: only.value }, last);
+
   const reps = plan.steps.map(({ kind, value, restSec }, index) => {
     const rowed = last.reps[index];
     const row = { ...emptyRow(`${index + 1}`), hints: rowed ? valuesOf(rowed) : {} };
@@ -53,5 +59,6 @@ export function repeat(draft: Draft, last: Piece): Draft {
 
 /** Empty reps for an imported set, laid out by its name where that says what they were. */
 export function layOutReps(draft: Draft, imported: Piece | undefined): Draft {
-  return imported && planOf(imported).shape === 'set' ? repeat(draft, imported) : addReps(draft, 2);
+  const planned = imported && repeat(draft, imported);
+  return planned?.reps.length ? planned : addReps(draft, 2);
 }

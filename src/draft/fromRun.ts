@@ -1,7 +1,7 @@
 import { lapNotes } from '@/rowing/laps';
 import { endsByHand, type Run } from '@/rowing/timer';
 import { blankDraft, pickBenchmark, type Draft } from './draft';
-import { withValue } from './row';
+import { withText, withValue } from './row';
 
 export function draftOfRun(run: Run): Draft {
   const draft: Draft = {
@@ -9,7 +9,10 @@ export function draftOfRun(run: Run): Draft {
     source: 'timer',
     notes: lapNotes(run),
   };
-  return endsByHand(run)
-    ? { ...draft, stopwatch: true, piece: withValue(draft.piece, 'time', run.finishTenths) }
-    : draft;
+  return endsByHand(run) ? { ...confirmStopwatch(draft, run), stopwatch: true } : draft;
+}
+
+export function confirmStopwatch(draft: Draft, run: Run): Draft {
+  const piece = withValue(withText(draft.piece, 'split', ''), 'time', run.finishTenths);
+  return { ...draft, piece, stopwatch: false };
 }

@@ -13,6 +13,7 @@ import {
   rowProblems,
   SET_ROW,
   soundFigures,
+  soundValue,
   typedProblems,
   type Problem,
   type Row,
@@ -24,6 +25,15 @@ const UNCONFIRMED: Problem = {
   cause: 'missing',
   message: "Type the monitor's time or split, or confirm this time.",
 };
+
+const REPS_KEPT: Problem = {
+  row: SET_ROW,
+  field: 'count',
+  cause: 'typed',
+  message: "Reps with a result are kept. Tap a rep's number to remove it.",
+};
+
+const tooFewFor = ({ set, reps }: Draft) => (soundValue(set, 'count') ?? reps.length) < reps.length;
 
 /** What is wrong with the set as a whole. It stands at the builder, once Save is tapped. */
 function setProblems(draft: Draft): Problem[] {
@@ -46,11 +56,16 @@ export const repProblems = (rep: Row) => rowProblems(rep).filter(isThere);
 
 /** `missing` adds what the rower has yet to type, which is only a problem on Save. */
 export function problemsIn(draft: Draft, row: Row, missing: boolean): Problem[] {
-  if (row === draft.set) return [...typedProblems(row), ...(missing ? setProblems(draft) : [])];
+  if (row === draft.set)
+    return [
+      ...typedProblems(row),
+      ...(tooFewFor(draft) ? [REPS_KEPT] : []),
+      ...(missing ? setProblems(draft) : []),
+    ];
   if (row !== draft.piece) return repProblems(row);
   if (hasReps(draft)) return typedProblems(row).filter(({ field }) => !isFigureField(field));
-  if (!missing) return rowProblems(row).filter(isThere);
-  return draft.stopwatch ? [UNCONFIRMED] : rowProblems(row);
+  if (draft.stopwatch) return missing ? [UNCONFIRMED] : [];
+  return missing ? rowProblems(row) : rowProblems(row).filter(isThere);
 }
 
 export function problemsOf(draft: Draft): Problem[] {
@@ -74,7 +89,7 @@ export function missedBenchmark({ type, benchmarkId, piece }: Draft): string | n
   const figures = type === 'test' && soundFigures(piece);
   if (!figures) return null;
   const picked = benchmarkId && BENCHMARK[benchmarkId];
-  if ((picked ? [picked] : BENCHMARKS).some((each) => matchesBenchmark(figures, each))) return null;
+  if (BENCHMARKS.some((each) => matchesBenchmark(figures, each))) return null;
   return picked
     ? `This won't count as a ${picked.nickname} PR, which takes exactly ${formatStretch(picked)}.`
     : "This won't count as a PR, which takes the exact distance or time of a benchmark.";

@@ -133,3 +133,67 @@ test('a timed workout picked first does not change how a set is typed', () => {
   }));
   expect(press(editing, '8>500>2:>').focus).toEqual({ row: '1', field: 'time' });
 });
+
+const inBuilder = (editing, field, keys) => press(focusOn(editing, { row: 'set', field }), keys);
+const efforts = (editing) =>
+  saved(editing).reps.map(({ distanceM, timeTenths }) => [distanceM, timeTenths]);
+
+test('the builder corrects shared work, and never overwrites a result or a pyramid', () => {
+  expect(efforts(inBuilder(set('2>400>>1450>1460'), 'distance', '500'))).toEqual([
+    [500, 1050],
+    [500, 1060],
+  ]);
+  for (const keys of ['1<', '300']) {
+    expect(efforts(inBuilder(set('2>>>250>500>500>1450'), 'distance', keys))).toEqual([
+      [250, 500],
+      [500, 1050],
+    ]);
+  }
+  expect(efforts(inBuilder(reshape(set('2>500>>1450'), switchWork), 'time', '2:>>560'))).toEqual([
+    [500, 1050],
+    [560, 1200],
+  ]);
+});
+
+test('a count below the reps that were rowed stops Save and says why', () => {
+  expect(refusal(inBuilder(fillDown(set('4>500>>1450')), 'count', '2'))).toContain('are kept');
+});
+
+test('Fill spreads no impossible figure, and no time to other work', () => {
+  const mistyped = fillDown(set('3>500>>145'));
+  expect(problemsOf(mistyped.draft)).toMatchObject([{ row: '1', suggestion: '1:45.0' }]);
+  const pyramid = focusOn(press(focusOn(set('3>500>>'), { row: '2', field: 'distance' }), '750'), {
+    row: '1',
+    field: 'time',
+  });
+  expect(fillDown(press(pyramid, '1450')).draft.reps.map(({ texts }) => texts.time)).toEqual([
+    '1:45.0',
+    '',
+    '1:45.0',
+  ]);
+});
+
+test('hints go when the plan changes, and a longer set keeps its rests', () => {
+  const last = saved(fillDown(set('2>500>60>1450')));
+  last.reps[1].restSec = null;
+  const again = reshape(newEditing(), (draft) => repeat(draft, last));
+  expect(
+    viewOf(inBuilder(again, 'distance', '750>'), { row: '1', field: 'time' }).hint,
+  ).toBeUndefined();
+  expect(addReps(again.draft, 1).reps.map(({ texts }) => texts.rest)).toEqual([
+    '1:00',
+    '1:00',
+    '1:00',
+  ]);
+});
+
+test.each([
+  ['1x1000m/2:00r row', 'steady', 0],
+  ['v250m/2:00r...5 row', 'intervals', 5],
+])('%s is rowed again as %s', (name, type, reps) => {
+  const draft = repeat(
+    newEditing().draft,
+    piece(1000, '4:00', { type: 'intervals', importedSet: { name } }),
+  );
+  expect([draft.type, draft.reps.length]).toEqual([type, reps]);
+});

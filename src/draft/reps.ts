@@ -1,9 +1,10 @@
 /** The set builder and the list of reps, which each keep the other in step. */
 
-import { LIMITS, within } from '@/rowing/limits';
-import { RESULT_MEASURE } from '@/rowing/stretch';
+import { LIMITS } from '@/rowing/limits';
+import { MEASURES, RESULT_MEASURE } from '@/rowing/stretch';
 import type { Draft } from './draft';
 import type { FieldName } from './fields';
+import { repProblems } from './problems';
 import {
   calculatedIn,
   emptyRow,
@@ -42,35 +43,47 @@ export function addReps(draft: Draft, count: number): Draft {
   const { reps } = draft;
   const model = reps.at(-1) ?? draft.set;
   const work = textIn(model, draft.work) === '' ? RESULT_MEASURE[draft.work] : draft.work;
-  const texts = { [work]: textIn(model, work), rest: textIn(model, 'rest') };
+  // A last rep often has no rest, and needs one once another follows it.
+  const rest = textIn(model, 'rest') || textIn(reps.at(-2) ?? model, 'rest');
+  const texts = { [work]: textIn(model, work), rest };
   const firstKey = Math.max(0, ...reps.map(({ key }) => Number(key))) + 1;
   const length = Math.min(count, LIMITS.count.max - reps.length);
   const added = Array.from({ length }, (_, index) => ({
     ...emptyRow(`${firstKey + index}`),
     texts,
   }));
-  return withReps(draft, [...reps, ...added]);
+  return withReps(draft, [
+    ...reps.map((rep) => (rep === model ? withText(rep, 'rest', rest) : rep)),
+    ...added,
+  ]);
 }
 
-/** Makes as many reps as the builder asks for. A rep that has its result is never dropped. */
-export function resizeSet(draft: Draft): Draft {
+/** A rep that has its result is never dropped; the count then stays as typed, with a problem. */
+function resizeSet(draft: Draft, count: number): Draft {
   const { reps } = draft;
-  const count = valueIn(draft.set, 'count');
-  if (count === null || count === reps.length || !within(count, LIMITS.count)) return draft;
+  if (count === reps.length) return draft;
   if (count > reps.length) return addReps(draft, count - reps.length);
+  return { ...draft, reps: reps.filter((rep, index) => index < count || !needsValue(rep)) };
+}
+
+/**
+ * Gives the reps what was typed in the builder. It waits until the rower leaves the field, because
+ * on the way to 20 the 2 would drop every rep after the second.
+ */
+export function applySet(draft: Draft, field: FieldName): Draft {
+  const value = soundValue(draft.set, field);
+  if (field === 'count') return value === null ? draft : resizeSet(draft, value);
+  const shared = sharedValue(draft.reps, field);
+  const unreadable = value === null && textIn(draft.set, field) !== '';
+  if (unreadable || value === shared || draft.reps.length === 0) return draft;
+
+  // A rowed rep gives up only work that it shared with all the others, and never a result.
+  const takes = (rep: Row) =>
+    field === 'rest' || needsValue(rep) || (shared !== null && value !== null);
   return withReps(
     draft,
-    reps.filter((rep, index) => index < count || !needsValue(rep)),
+    draft.reps.map((rep) => (takes(rep) ? withValue(rep, field, value) : rep)),
   );
-}
-
-/** Gives every rep the builder's work or rest. */
-export function spreadSet(draft: Draft, field: FieldName): Draft {
-  const value = soundValue(draft.set, field);
-  const reps = draft.reps.map((rep) =>
-    calculatedIn(rep) === field ? rep : withValue(rep, field, value),
-  );
-  return { ...draft, reps };
 }
 
 export function switchWork(draft: Draft): Draft {
@@ -102,10 +115,14 @@ export function moveRep(draft: Draft, from: number, to: number): Draft {
 export function fillTargets({ reps }: Draft, { row, field }: Place): Row[] {
   const index = reps.findIndex(({ key }) => key === row);
   const source = reps[index];
-  if (!source || soundValue(source, field) === null) return [];
+  if (!source || soundValue(source, field) === null || repProblems(source).length > 0) return [];
+  // A time for 500 m is no time for 750 m.
+  const other = MEASURES.find((measure) => RESULT_MEASURE[measure] === field);
+  const sameWork = (rep: Row) =>
+    !other || textIn(rep, other) === '' || valueIn(rep, other) === valueIn(source, other);
   return reps
     .slice(index + 1)
-    .filter((rep) => textIn(rep, field) === '' && calculatedIn(rep) !== field);
+    .filter((rep) => textIn(rep, field) === '' && calculatedIn(rep) !== field && sameWork(rep));
 }
 
 export function fill(draft: Draft, place: Place): Draft {

@@ -1,7 +1,16 @@
 import { FIGURE_FIELDS, figureOf, solve, type FigureField, type Figures } from '@/rowing/figures';
 import { LIMITS, REP_LIMITS, within } from '@/rowing/limits';
 import { remember } from '@/rowing/remember';
-import { faultOf, FIELD_NAMES, FIELDS, rangeMessage, type Fault, type FieldName } from './fields';
+import { resultLimit } from '@/rowing/stretch';
+import {
+  faultOf,
+  FIELD_NAMES,
+  FIELDS,
+  rangeMessage,
+  withTenths,
+  type Fault,
+  type FieldName,
+} from './fields';
 import { textOf } from './typing';
 
 type Texts = Partial<Record<FieldName, string>>;
@@ -124,6 +133,15 @@ export function calculatedFault(
   return `${rangeMessage(spec, limit)} These figures give ${spec.notation.write(value)}.`;
 }
 
+/** `145` for 500 m is a sound time with an impossible split, and was meant as 1:45.0. */
+function meantTime(row: Row): string | undefined {
+  const meters = valueIn(row, 'distance');
+  const digits = textIn(row, 'time').replace(/\D/g, '');
+  return meters
+    ? withTenths(FIELDS.time, digits, resultLimit({ kind: 'distance', value: meters }))
+    : undefined;
+}
+
 function figureProblem(row: Row): Problem | null {
   const field = calculatedIn(row);
   if (!field) {
@@ -133,7 +151,9 @@ function figureProblem(row: Row): Problem | null {
   }
   const figures = figuresIn(row);
   const message = figures && calculatedFault(row, figures, field);
-  return message ? { row: row.key, field, cause: 'calculated', message } : null;
+  return message
+    ? { row: row.key, field, cause: 'calculated', message, suggestion: meantTime(row) }
+    : null;
 }
 
 /** Everything that keeps a row of two-of-three figures from being saved. */

@@ -8,10 +8,11 @@ import { FIELDS, type FieldName } from './fields';
 import { problemsIn, repProblems } from './problems';
 import {
   emptyRow,
+  enteredIn,
   isFigureField,
-  SET_ROW,
   soundFigures,
   textIn,
+  valueIn,
   type Problem,
   type Row,
 } from './row';
@@ -34,13 +35,7 @@ const restingRep = remember((row: Row): RowView => ({
 function viewOfRow({ draft, focus, selected, refused }: Editing, key: string): RowView {
   // A removed rep is asked once more before it leaves the screen.
   const row = rowOf(draft, key) ?? emptyRow(key);
-  if (focus?.row !== key && repIndex(draft, key) >= 0) {
-    const view = restingRep(row);
-    // The builder writes to every rep as it is typed in.
-    return view.problems.length > 0 && focus?.row === SET_ROW && !selected
-      ? { ...view, problems: [] }
-      : view;
-  }
+  if (focus?.row !== key && repIndex(draft, key) >= 0) return restingRep(row);
 
   // A half-typed figure is not wrong yet, so its problems wait until the rower leaves it.
   const field = focus?.row === key ? focus.field : undefined;
@@ -56,6 +51,13 @@ function viewOfRow({ draft, focus, selected, refused }: Editing, key: string): R
 const viewsOf = remember((editing: Editing) => cached((key: string) => viewOfRow(editing, key)));
 
 export const rowView = (editing: Editing, key: string) => viewsOf(editing)(key);
+
+/** Last time's figures say nothing once the rower has changed the plan. */
+function hintFor(row: Row, field: FieldName) {
+  return enteredIn(row).every((entered) => valueIn(row, entered) === row.hints[entered])
+    ? row.hints[field]
+    : null;
+}
 
 export function fieldView(view: RowView, field: FieldName) {
   const { row, stopwatch } = view;
@@ -74,7 +76,8 @@ export function fieldView(view: RowView, field: FieldName) {
       calculated: figures ? write(figureOf(figures, locked)) : '',
     };
   }
-  const hint = stopwatch && field === 'split' ? soundFigures(row)?.splitTenths : row.hints[field];
+  const hint =
+    stopwatch && field === 'split' ? soundFigures(row)?.splitTenths : hintFor(row, field);
   const origin = stopwatch && field === 'time' ? 'stopwatch' : 'entered';
   return {
     ...common,

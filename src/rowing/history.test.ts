@@ -51,7 +51,7 @@ test.each([
       60,
     ),
   ],
-  ['v250m/0:45r...12', imported('v250m/0:45r...12 row', 5000, '18:22')],
+  ['12 varied reps', imported('v250m/0:45r...12 row', 5000, '18:22')],
   ['5x1000m/2:00r', imported('5x1000m/2:00r row', 3400, '13:00')],
 ])('the workout is %s', (name, rowed) => expect(workoutName(rowed)).toBe(name));
 

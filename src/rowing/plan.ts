@@ -15,7 +15,7 @@ export type Plan = { key: string } & (
   | { shape: 'single'; stretch: Stretch }
   | { shape: 'set'; steps: Step[] }
   /** An imported set whose name does not spell out its reps. */
-  | { shape: 'named'; name: string }
+  | { shape: 'named'; name: string; count: number | null }
 );
 
 const CLASSIC_METERS = new Set([500, 1000, 1609, 2000, 5000, 6000, 10_000, 21_097, 42_195]);
@@ -101,7 +101,11 @@ export const planOf = remember((piece: Piece): Plan => {
   }
   const name = piece.importedSet?.name ?? '';
   const steps = piece.reps.length > 0 ? stepsOfReps(piece.reps) : stepsOfName(name, piece);
-  if (steps.length === 0) return { shape: 'named', name, key: `named-${name}` };
+  if (steps.length === 0) {
+    // `v250m/0:45r...12` is twelve varied reps.
+    const count = Number(/\.\.\.(\d+)/.exec(name)?.[1]) || null;
+    return { shape: 'named', name, count, key: `named-${name}` };
+  }
   return {
     shape: 'set',
     steps,

@@ -3,6 +3,7 @@ import { draftOfPiece, repeat } from '@/draft/fromPiece';
 import { draftOfRun } from '@/draft/fromRun';
 import { stampAt } from '@/rowing/calendar';
 import type { Piece } from '@/rowing/piece';
+import type { Run } from '@/rowing/timer';
 import type { Logbook } from './logbook';
 import { pieceIn, savePiece } from './pieces';
 
@@ -14,8 +15,10 @@ export interface OpenedDraft {
   draft: Draft;
   /** The stored piece that the draft edits. */
   original: Piece | undefined;
-  /** Closing it untouched would already lose something. */
-  precious: boolean;
+  /** The finished run that it comes from. */
+  run: Run | null;
+  /** It was half typed when the app last closed. */
+  resumed: boolean;
 }
 
 function runBehind(book: Logbook, key: string) {
@@ -43,13 +46,15 @@ export function openDraft(book: Logbook, key: string): OpenedDraft | null {
     ? { ...kept, openedAt: stampAt(book.services.now()) }
     : run && draftOfRun(run);
   const draft = waiting ?? freshDraft(book, key);
-  return draft && { draft, original: pieceIn(state, draft.pieceId), precious: waiting !== null };
+  return (
+    draft && { draft, original: pieceIn(state, draft.pieceId), run, resumed: kept !== undefined }
+  );
 }
 
 /** The next piece of one outing: empty, with the same date. */
 export function draftAfter({ services }: Logbook, { startedAt, openedAt }: Draft): OpenedDraft {
   const draft = { ...blankDraft(services.newId(), services.now()), startedAt, openedAt };
-  return { draft, original: undefined, precious: false };
+  return { draft, original: undefined, run: null, resumed: false };
 }
 
 /** Stores a draft as typed so far, or with null forgets it. */

@@ -3,7 +3,7 @@ import type { Draft } from '@/draft/draft';
 import { FIELD_NAMES } from '@/draft/fields';
 import { PIECE_TYPES, SOURCES } from '@/rowing/piece';
 import { MEASURES } from '@/rowing/stretch';
-import { benchmarkId, positive, stamp } from './recordSchema';
+import { benchmarkId, moment, positive, stamp } from './recordSchema';
 
 const field = v.picklist(FIELD_NAMES);
 const values = v.record(field, v.nullable(v.number()));
@@ -16,6 +16,7 @@ const row = v.object({
 
 export const draftSchema: v.GenericSchema<unknown, Draft> = v.object({
   pieceId: v.string(),
+  basedOn: v.nullable(moment),
   source: v.picklist(SOURCES),
   type: v.picklist(PIECE_TYPES),
   benchmarkId: v.nullable(benchmarkId),
@@ -23,7 +24,9 @@ export const draftSchema: v.GenericSchema<unknown, Draft> = v.object({
   openedAt: stamp,
   notes: v.string(),
   piece: row,
-  prefill: v.nullable(v.object({ kind: v.picklist(MEASURES), value: positive })),
+  prefill: v.nullable(
+    v.object({ kind: v.picklist(MEASURES), value: positive, displaced: v.string() }),
+  ),
   stopwatch: v.boolean(),
   set: row,
   work: v.picklist(MEASURES),

@@ -68,7 +68,7 @@ test('Row again brings the plan, hints at last time and compares with it', async
   await app.tap('editor-save');
   await expect(app.at('editor-set-error')).toContainText('at least two reps');
   await app.keys('1446>1450');
-  await expect(app.at('editor-vs-last')).toHaveText('−0.8 s');
+  await expect(app.at('editor-vs-last')).toHaveText('−0.8 s /500 m');
   await app.tap('editor-history');
   await expect(app.at('history-row')).toHaveCount(1);
   await app.tap('nav-back');
@@ -116,7 +116,9 @@ test('a half-typed piece survives the app being killed', async ({ app }) => {
   await app.visit('/');
   await app.tap('log-draft');
   await expect(app.at('editor-distance')).toHaveValue('6,000');
-  await app.at('editor-time').fill('24:10');
+  await app.tap('editor-start-over');
+  await expect(app.at('editor-distance')).toHaveValue('');
+  await app.keys('6k>24:');
   await app.save();
   await expect(app.at('log-draft')).toHaveCount(0);
 });

@@ -49,6 +49,9 @@ test('two phones exchange a new piece, an edit and a delete', async ({ app, page
   await app.tap('settings-sync', 'unlock-buy');
   await expectSynced(app);
 
+  await app.at('log-row').last().click();
+  await app.tap('detail-edit', 'editor-add-rate', 'keypad-3');
+
   await become(app, page, 'second');
   await expect(app.at('log-empty')).toBeVisible();
   await app.tap('tab-settings', 'settings-sync');
@@ -61,7 +64,11 @@ test('two phones exchange a new piece, an edit and a delete', async ({ app, page
 
   await become(app, page, 'first');
   await expect(app.at('log-row')).toContainText(['5,000 m', '2,000 m · 6:59.0']);
-  await app.tap('tab-settings', 'settings-sync', 'tab-log');
+  await app.tap('log-draft');
+  await expect(app.at('editor-stale')).toContainText('changed on another phone');
+  await app.tap('editor-start-over');
+  await expect(app.at('editor-time')).toHaveValue('6:59.0');
+  await app.tap('nav-back', 'tab-settings', 'settings-sync', 'tab-log');
   await expect(app.at('log-odometer')).toHaveText('7,000 m');
 });
 

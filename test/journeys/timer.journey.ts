@@ -75,10 +75,10 @@ test("a Finish is taken back, and the monitor's split replaces the stopwatch", a
   await expect(app.at('editor-time')).toHaveValue('3:30.0');
 });
 
-test('the stopwatch is confirmed with one tap', async ({ app, page }) => {
+test('the stopwatch is confirmed with one tap, even after a stray key', async ({ app, page }) => {
   await start(app, page, '500m');
   await rowTo(page, 95.5);
-  await app.tap('timer-finish', 'editor-confirm-time');
+  await app.tap('timer-finish', 'keypad-8', 'editor-confirm-time');
   await app.save();
   await expect(app.at('log-row')).toContainText('500 m · 1:35.5');
 });

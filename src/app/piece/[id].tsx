@@ -4,6 +4,7 @@ import { PieceDetail } from '@/components/piece/PieceDetail';
 import { Gone } from '@/components/shell/Gone';
 import { goBack } from '@/components/ui/Headings';
 import { useLogbook, useLogState } from '@/hooks/useLogbook';
+import { closeDraft, draftKey } from '@/state/drafts';
 import { deletePiece, pieceIn } from '@/state/pieces';
 
 export default function PieceRoute() {
@@ -18,6 +19,7 @@ export default function PieceRoute() {
       piece={piece}
       onDelete={() => {
         setDeleted(true);
+        closeDraft(book, draftKey('edit', id));
         void deletePiece(book, piece).then(goBack);
       }}
     />

@@ -22,11 +22,13 @@ import { DraftKeypad } from './DraftKeypad';
 import { EditorForm } from './EditorForm';
 import { EditorContext } from './editorStore';
 import { FillBar } from './FillBar';
+import { StaleNotice } from './StaleNotice';
 
 interface Props {
   draftKey: string;
   opened: OpenedDraft;
   onAddAnother(saved: Draft): void;
+  onStartOver(): void;
 }
 
 interface Saving {
@@ -36,10 +38,10 @@ interface Saving {
 }
 
 const worthKeeping = (draft: Draft, opened: OpenedDraft) =>
-  (opened.precious || draft !== opened.draft) && hasText(draft);
+  (opened.resumed || opened.run !== null || draft !== opened.draft) && hasText(draft);
 
 /** The life of one draft: kept as it is typed, then saved or discarded. */
-export function Editor({ draftKey, opened, onAddAnother }: Props) {
+export function Editor({ draftKey, opened, onAddAnother, onStartOver }: Props) {
   const { original } = opened;
   const book = useLogbook();
   const [store] = useState(() => createStore(() => startEditing(opened.draft)));
@@ -98,7 +100,8 @@ export function Editor({ draftKey, opened, onAddAnother }: Props) {
           <Button look="accent" label="Save" onPress={() => save(false)} testID="editor-save" />
         </NavBar>
         <FieldScroll>
-          <EditorForm original={original} onResumeRun={resumeRun} />
+          <StaleNotice resumed={opened.resumed} onStartOver={onStartOver} />
+          <EditorForm opened={opened} onResumeRun={resumeRun} />
           {!original && (
             <Button
               label="Save and add another"
@@ -123,7 +126,9 @@ export function Editor({ draftKey, opened, onAddAnother }: Props) {
       {guard.asking && (
         <Confirm
           question={original ? 'Discard your changes?' : 'Discard this piece?'}
-          detail="What you typed has not been saved."
+          detail={
+            opened.run ? 'Its time and laps will be lost.' : 'What you typed has not been saved.'
+          }
           confirmLabel="Discard"
           cancelLabel="Keep editing"
           onConfirm={discard}

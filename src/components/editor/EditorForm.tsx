@@ -4,8 +4,10 @@ import { Caption } from '@/components/ui/Text';
 import { hasReps } from '@/draft/draft';
 import { layOutReps } from '@/draft/fromPiece';
 import { needsValue } from '@/draft/row';
-import { TYPE_LABEL, type Piece } from '@/rowing/piece';
+import { TYPE_LABEL } from '@/rowing/piece';
+import { endsByHand } from '@/rowing/timer';
 import { formatMeters } from '@/rowing/wording';
+import type { OpenedDraft } from '@/state/drafts';
 import { BenchmarkPick, MissedBenchmark } from './BenchmarkPick';
 import { useEditing, useEditorActions } from './editorStore';
 import { Extras } from './Extras';
@@ -17,12 +19,11 @@ import { StopwatchNotice } from './StopwatchNotice';
 import { Summary } from './Summary';
 
 interface Props {
-  original: Piece | undefined;
+  opened: OpenedDraft;
   onResumeRun(): void;
 }
 
-export function EditorForm({ original, onResumeRun }: Props) {
-  const stopwatch = useEditing(({ draft }) => draft.stopwatch);
+export function EditorForm({ opened: { original, run }, onResumeRun }: Props) {
   const type = useEditing(({ draft }) => draft.type);
   const byReps = useEditing(({ draft }) => hasReps(draft));
   const dropsReps = useEditing(({ draft }) => !hasReps(draft) && !draft.reps.every(needsValue));
@@ -30,8 +31,8 @@ export function EditorForm({ original, onResumeRun }: Props) {
 
   return (
     <>
-      {stopwatch ? (
-        <StopwatchNotice onResume={onResumeRun} />
+      {run && endsByHand(run) ? (
+        <StopwatchNotice run={run} onResume={onResumeRun} />
       ) : (
         <>
           <Switcher

@@ -21,7 +21,7 @@ export function Problems({ row, field, testID }: Props) {
         fault={problem}
         testID={testID}
         onAccept={(text) => {
-          type({ row, field: problem.field }, text);
+          type({ row, field: problem.cause === 'calculated' ? 'time' : problem.field }, text);
           next();
         }}
       />

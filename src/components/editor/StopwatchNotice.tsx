@@ -1,12 +1,13 @@
 import { Button } from '@/components/ui/Button';
 import { Line } from '@/components/ui/Line';
 import { Caption } from '@/components/ui/Text';
-import { textIn } from '@/draft/row';
-import { useEditing, useEditorActions } from './editorStore';
+import { confirmStopwatch } from '@/draft/fromRun';
+import { formatTime } from '@/rowing/clock';
+import type { Run } from '@/rowing/timer';
+import { useEditorActions } from './editorStore';
 
 /** A phone's stopwatch is never quite the monitor, so its time has to be replaced or confirmed. */
-export function StopwatchNotice({ onResume }: { onResume(): void }) {
-  const time = useEditing(({ draft }) => textIn(draft.piece, 'time'));
+export function StopwatchNotice({ run, onResume }: { run: Run; onResume(): void }) {
   const { reshape } = useEditorActions();
   return (
     <>
@@ -15,8 +16,8 @@ export function StopwatchNotice({ onResume }: { onResume(): void }) {
         <Button
           grow
           face="smallStrong"
-          label={`Confirm ${time}`}
-          onPress={() => reshape((draft) => ({ ...draft, stopwatch: false }))}
+          label={`Confirm ${formatTime(run.finishTenths)}`}
+          onPress={() => reshape((draft) => confirmStopwatch(draft, run))}
           testID="editor-confirm-time"
         />
         <Button

@@ -15,11 +15,12 @@ import { useEditing } from './editorStore';
 
 function Versus({ name, piece, other }: { name: string; piece: Piece; other: Piece | undefined }) {
   if (!other) return null;
-  const { text, faster } = gapBetween(piece, other);
+  const { text, unit, faster } = gapBetween(piece, other);
   return (
     <Readout
       label={`Vs ${name}`}
       value={text}
+      aside={unit.trim()}
       tone={faster ? 'pr' : 'text'}
       testID={`editor-vs-${name}`}
     />

@@ -21,7 +21,7 @@ import { resultLimit } from '@/rowing/stretch';
 import { TwoKTables } from './TwoKTables';
 
 const SPECS = {
-  split: { ...FIELDS.split, label: 'Pace', unit: '/500 m', limit: LIMITS.split },
+  split: { ...FIELDS.split, unit: '/500 m', limit: LIMITS.split },
   watts: {
     label: 'Watts',
     notation: WHOLE,

@@ -90,6 +90,7 @@ export function PieceDetail({ piece, onDelete }: { piece: Piece; onDelete(): voi
         </Line>
         <Caption align="center" testID="detail-source">
           {SOURCE_LINE[piece.source]}
+          {piece.importedSet?.name ? ` as ${piece.importedSet.name}` : null}
         </Caption>
       </ScreenScroll>
       {asking && (

@@ -27,7 +27,7 @@ export function Standing({ piece }: { piece: Piece }) {
         title={
           best === piece
             ? `Best of ${count} attempts`
-            : `${gapLine(piece, best)} on the best of ${count}`
+            : `${gapLine(piece, best)} on the best of ${count} attempts`
         }
         detail={
           last

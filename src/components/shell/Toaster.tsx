@@ -1,4 +1,4 @@
-import { useSegments } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,14 +17,17 @@ const LOOKS: Record<Toast['tone'], { icon: IconName; tone: Tone; ms: number }> =
   error: { icon: 'alert-circle', tone: 'error', ms: 6000 },
 };
 
-const CLEAR_OF_BARS = size.control + space.xl;
+const KEYPAD_SCREEN = /^\/(editor|pace|goals\/)/;
+const CLEAR_OF_TABS = size.control + space.xl;
 
 export function Toaster() {
   const book = useLogbook();
   const toast = useLogState((state) => state.toast);
   const insets = useSafeAreaInsets();
-  // Away from the tabs, a keypad may take up the foot of the screen.
-  const edge = useSegments()[0] === '(tabs)' ? 'bottom' : 'top';
+  // Where a keypad takes up the foot of the screen, it covers the title and leaves Save clear.
+  const place = KEYPAD_SCREEN.test(usePathname())
+    ? { top: insets.top, right: 2 * size.control + space.sm }
+    : { bottom: insets.bottom + CLEAR_OF_TABS };
 
   useAnnouncement(dotted(toast?.title, toast?.detail));
   useEffect(() => {
@@ -36,11 +39,7 @@ export function Toaster() {
   if (!toast) return null;
   const { icon, tone } = LOOKS[toast.tone];
   return (
-    <View
-      role="status"
-      style={[styles.toast, { [edge]: insets[edge] + CLEAR_OF_BARS, borderColor: color[tone] }]}
-      testID="toast"
-    >
+    <View role="status" style={[styles.toast, place, { borderColor: color[tone] }]} testID="toast">
       <Icon name={icon} tone={tone} />
       <View style={styles.words}>
         <Text face="strong">{toast.title}</Text>

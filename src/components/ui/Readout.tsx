@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { spoken } from '@/rowing/wording';
+import { dotted, spoken } from '@/rowing/wording';
 import { space, type Tone } from '@/theme';
 import { Caption, Eyebrow, Text } from './Text';
 
@@ -14,6 +14,9 @@ interface Props {
 
 /** One labelled figure. Three fit across a `Readouts`, and they wrap when they need more room. */
 export function Readout({ label, value, aside, tone, testID }: Props) {
+  // A quiet unit keeps neighbouring figures from running together.
+  const figure = value.replace(/ m$/, '');
+  const quiet = dotted(figure !== value && 'm', aside);
   return (
     <View
       accessible
@@ -23,8 +26,8 @@ export function Readout({ label, value, aside, tone, testID }: Props) {
     >
       <Eyebrow>{label}</Eyebrow>
       <Text face="heading" tone={tone} testID={testID}>
-        {value}
-        {aside ? <Caption> {aside}</Caption> : null}
+        {figure}
+        {quiet ? <Caption> {quiet}</Caption> : null}
       </Text>
     </View>
   );
