@@ -81,7 +81,16 @@ export function dateReader(allCells: () => string[]) {
 /** Writes wall-clock seconds as a stamp, with the offset that this phone's zone had then. */
 export function stampWriter() {
   const wallText = (seconds: number) => new Date(seconds * 1000).toISOString().slice(0, 19);
-  const minutesWest = cached((seconds: number) => new Date(wallText(seconds)).getTimezoneOffset());
+  const minutesWest = cached((seconds: number) =>
+    new Date(
+      1970,
+      0,
+      1 + Math.floor(seconds / DAY_SECONDS),
+      0,
+      0,
+      seconds % DAY_SECONDS,
+    ).getTimezoneOffset(),
+  );
   const offsetText = cached(
     (minutes: number) => (minutes > 0 ? '-' : '+') + wallText(Math.abs(minutes) * 60).slice(11, 16),
   );

@@ -50,5 +50,5 @@ export async function previewImport(
     }
     return rows;
   });
-  return { rows: results.flat(), refused };
+  return { rows: ([] as PreviewRow[]).concat(...results), refused };
 }

@@ -33,8 +33,10 @@ export function readClock(cell: string | undefined): number {
 /** Seconds, as tenths. Where they have two readings, the same time written as a clock decides. */
 export function readSeconds(cell: string | undefined, clock?: string): number {
   if (!cell) return 0;
-  const plain = Math.round(+cell * SECOND) >>> 0;
-  if (`${plain / SECOND}` === cell) return plain;
+  const number = +cell;
+  const plain = Math.round(number * SECOND) >>> 0;
+  // Whole tenths, and neither hexadecimal nor with what may be a thousands point.
+  if (plain / SECOND === number && cell[0] !== '0' && cell.trimEnd().at(-4) !== '.') return plain;
   const readings = readingsOf(cell).map((seconds) => Math.round(seconds * SECOND));
   // A spreadsheet drops the hours of a clock.
   const agrees = (tenths: number) => Math.abs(tenths - readClock(clock)) % HOUR <= 1;

@@ -52,14 +52,17 @@ export function parseCsv<Row>(
 
     while (quote < end) {
       let start = quote;
-      while (start > at && text[start - 1] === ' ') start--;
-      let close =
-        start === at || text[start - 1] === separator ? text.indexOf(QUOTE, quote + 1) : -1;
+      let before = text[start - 1];
+      while (before === ' ') before = text[--start - 1];
+      let close = start === at || before === separator ? text.indexOf(QUOTE, quote + 1) : -1;
       const firstClose = close;
-      while (close >= 0 && text[close + 1] === QUOTE) close = text.indexOf(QUOTE, close + 2);
+      let next = text[close + 1];
+      while (close >= 0 && next === QUOTE) {
+        close = text.indexOf(QUOTE, close + 2);
+        next = text[close + 1];
+      }
       let after = close + 1;
-      while (close >= 0 && text[after] === ' ') after++;
-      const next = text[after];
+      while (close >= 0 && next === ' ') next = text[++after];
 
       if (close < 0 || (next !== separator && next !== '\n' && next !== '\r' && after < length)) {
         quote = find(QUOTE, quote + 1);
