@@ -3,6 +3,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { run } from './run';
 
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
+
 /** Exports the release entry for both phones and checks what went into each bundle. */
 export function checkBundles(scratch: string) {
   const out = join(scratch, 'export');
@@ -12,7 +14,7 @@ export function checkBundles(scratch: string) {
     'ios',
     '-p',
     'android',
-    '--no-bytecode',
+    ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
     '--source-maps',
     '--output-dir',
     out,
