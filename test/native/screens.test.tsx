@@ -97,6 +97,22 @@ test("the system's Back asks before it discards a run", async () => {
   expect(await screen.findByTestId('log-odometer')).toBeOnTheScreen();
 });
 
+test("the system's Back asks before it discards a piece, also after an earlier save", async () => {
+  await open('/');
+  await tap(
+    'log-add',
+    'editor-type-test',
+    'editor-benchmark-2000m',
+    'keypad-7',
+    'keypad-colon',
+    'editor-save',
+  );
+  await tap('log-add', 'keypad-5');
+  act(() => router.back());
+  await tap('confirm-no');
+  expect(screen.getByTestId('editor-distance')).toHaveDisplayValue('5');
+});
+
 test('mounting the app again keeps the one open log', async () => {
   const services = headlessServices();
   const books = [];
