@@ -9,7 +9,7 @@ import { commit, type Origin } from '@/state/commit';
 import type { Logbook } from '@/state/logbook';
 import { waitingForSync } from '@/state/marks';
 import { syncNow } from '@/state/sync';
-import { allRecords, entryIn } from '@/storage/shards';
+import { allRecords, recordIn } from '@/storage/shards';
 import { pickedFile } from '../pickedFile';
 import { seededRandom } from '../random';
 import { sampleLog } from '../sampleLog';
@@ -36,7 +36,7 @@ async function simulate(seed: number, events: World['events']) {
   async function change(book: Logbook, records: LogRecord[], origin: Origin) {
     commit(book, records, origin);
     const { shards } = book.getState();
-    const held = records.flatMap(({ id }) => entryIn(shards, id)?.record ?? []);
+    const held = records.flatMap(({ id }) => recordIn(shards, id) ?? []);
     made.push(...held);
     if (await book.flush()) saved.push(...held);
   }

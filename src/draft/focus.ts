@@ -1,5 +1,5 @@
 import { FIGURE_FIELDS, type FigureField } from '@/rowing/figures';
-import { hasReps, resultColumn, type Draft } from './draft';
+import { hasReps, repIndex, resultColumn, type Draft } from './draft';
 import type { FieldName } from './fields';
 import { enteredIn, needsValue, PIECE_ROW, SET_ROW, textIn, type Place, type Row } from './row';
 
@@ -32,7 +32,7 @@ function nextInSet(draft: Draft, from: Place | null): Place | null {
   }
   if (reps.length === 0) return { row: SET_ROW, field: 'count' };
 
-  const index = reps.findIndex(({ key }) => key === from?.row);
+  const index = from ? repIndex(draft, from.row) : -1;
   const current = reps[index];
   // Skipping the work of an empty rep makes it one of the other measure.
   if (current && from?.field === work && enteredIn(current).length === 0) {

@@ -2,7 +2,7 @@
 
 import { LIMITS } from '@/rowing/limits';
 import { MEASURES, RESULT_MEASURE } from '@/rowing/stretch';
-import type { Draft } from './draft';
+import { repIndex, rowOf, type Draft } from './draft';
 import type { FieldName } from './fields';
 import { repProblems } from './problems';
 import {
@@ -112,8 +112,9 @@ export function moveRep(draft: Draft, from: number, to: number): Draft {
 }
 
 /** The later reps that still lack the figure typed at this place. */
-export function fillTargets({ reps }: Draft, { row, field }: Place): Row[] {
-  const index = reps.findIndex(({ key }) => key === row);
+export function fillTargets(draft: Draft, { row, field }: Place): Row[] {
+  const { reps } = draft;
+  const index = repIndex(draft, row);
   const source = reps[index];
   if (!source || soundValue(source, field) === null || repProblems(source).length > 0) return [];
   // A time for 500 m is no time for 750 m.
@@ -126,7 +127,7 @@ export function fillTargets({ reps }: Draft, { row, field }: Place): Row[] {
 }
 
 export function fill(draft: Draft, place: Place): Draft {
-  const source = draft.reps.find(({ key }) => key === place.row);
+  const source = rowOf(draft, place.row);
   const value = source && valueIn(source, place.field);
   const targets = new Set(fillTargets(draft, place));
   return withReps(

@@ -38,6 +38,11 @@ export function gapBetween(piece: Piece, other: Piece) {
     : { faster, text: signed(piece.splitTenths - other.splitTenths, formatGap), unit: ' /500 m' };
 }
 
+export function gapLine(piece: Piece, other: Piece): string {
+  const { text, unit } = gapBetween(piece, other);
+  return text + unit;
+}
+
 const HABIT_WINDOW = 60;
 const LATEST_OFFERED = 3;
 const FREQUENT_OFFERED = 4;

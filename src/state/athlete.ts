@@ -1,25 +1,23 @@
 import { EMPTY_PROFILE, type Profile } from '@/rowing/athlete';
 import { tombstoneOf, type LogRecord } from '@/rowing/record';
-import { entryIn } from '@/storage/shards';
+import { recordIn } from '@/storage/shards';
 import { commit } from './commit';
 import type { Logbook, LogbookState } from './logbook';
 import { flushAndReport } from './toast';
 
-const recordIn = (state: LogbookState, id: string) => entryIn(state.shards, id)?.record;
-
 export function profileIn(state: LogbookState): Profile {
-  const record = recordIn(state, 'profile');
+  const record = recordIn(state.shards, 'profile');
   return record?.kind === 'profile' ? record : EMPTY_PROFILE;
 }
 
 /** Goals are Pro: while the app is locked they are kept and not shown. */
 export function weeklyGoalIn(state: LogbookState) {
-  const record = recordIn(state, 'weeklyMeters');
+  const record = recordIn(state.shards, 'weeklyMeters');
   return state.settings.proUnlocked && record?.kind === 'weeklyMeters' ? record : undefined;
 }
 
 export function benchmarkGoalIn(state: LogbookState) {
-  const record = recordIn(state, 'benchmarkTime');
+  const record = recordIn(state.shards, 'benchmarkTime');
   return state.settings.proUnlocked && record?.kind === 'benchmarkTime' ? record : undefined;
 }
 

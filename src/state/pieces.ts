@@ -4,13 +4,13 @@ import { tombstoneOf } from '@/rowing/record';
 import { shareText } from '@/rowing/shareText';
 import { formatResult, formatResultGap } from '@/rowing/stretch';
 import { dotted, formatEffort } from '@/rowing/wording';
-import { entryIn } from '@/storage/shards';
+import { recordIn } from '@/storage/shards';
 import { commit } from './commit';
 import type { Logbook, LogbookState, Toast } from './logbook';
 import { flushAndReport, showToast } from './toast';
 
 export function pieceIn(state: LogbookState, id: string): Piece | undefined {
-  const record = entryIn(state.shards, id)?.record;
+  const record = recordIn(state.shards, id);
   return record?.kind === 'piece' ? record : undefined;
 }
 

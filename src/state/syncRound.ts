@@ -3,7 +3,7 @@ import { filledIn } from '@/rowing/athlete';
 import type { LogRecord } from '@/rowing/record';
 import type { Pulled } from '@/services';
 import type { DeviceData } from '@/storage/deviceSchema';
-import { allEntries, entryIn } from '@/storage/shards';
+import { allEntries, recordIn } from '@/storage/shards';
 import { withoutBodyData, withOwnBodyData } from '@/sync/bodyData';
 import { newestOf, supersedes } from '@/sync/merge';
 import { profileIn } from './athlete';
@@ -24,7 +24,7 @@ function outgoing({ services }: Logbook, record: LogRecord) {
 function incoming({ services, getState }: Logbook, record: LogRecord) {
   return services.cloud.account.takesBodyData
     ? record
-    : withOwnBodyData(record, entryIn(getState().shards, record.id)?.record);
+    : withOwnBodyData(record, recordIn(getState().shards, record.id));
 }
 
 function takeIn(book: Logbook, { records, everything }: Pulled) {

@@ -2,7 +2,7 @@ import { exportFiles } from '@/csv/export';
 import { groupBy } from '@/rowing/groupBy';
 import type { LogRecord } from '@/rowing/record';
 import { ASIDE_PREFIX } from '@/storage/keys';
-import { entryIn, shardOf } from '@/storage/shards';
+import { recordIn, shardOf } from '@/storage/shards';
 import { commit } from './commit';
 import type { Logbook, LogbookState } from './logbook';
 
@@ -39,7 +39,7 @@ export function filesToExport({
   today,
 }: Pick<LogbookState, 'pieces' | 'shards' | 'today'>) {
   const athlete = ['profile', 'weeklyMeters', 'benchmarkTime'].flatMap((id) => {
-    const record = entryIn(shards, id)?.record;
+    const record = recordIn(shards, id);
     return record && record.kind !== 'piece' && record.kind !== 'tombstone' ? record : [];
   });
   return exportFiles(pieces, athlete, today);

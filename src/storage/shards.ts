@@ -27,6 +27,8 @@ export function entryIn(shards: Shards, id: string): Entry | undefined {
   return shards[shardOf(id)]?.get(id);
 }
 
+export const recordIn = (shards: Shards, id: string) => entryIn(shards, id)?.record;
+
 export function allEntries(shards: Shards): Entry[] {
   return shards.flatMap((shard) => [...shard.values()]);
 }

@@ -5,7 +5,7 @@ import { Caption, Text } from '@/components/ui/Text';
 import { formatTime, SECOND } from '@/rowing/clock';
 import type { Piece, Rep } from '@/rowing/piece';
 import { rateAndRest } from '@/rowing/shareText';
-import { dotted, formatMeters, formatWatts, spoken } from '@/rowing/wording';
+import { dotted, formatEffort, formatWatts, spoken } from '@/rowing/wording';
 import { color, corner, space } from '@/theme';
 
 /** Reps that differ by less than this look alike, as they should. */
@@ -13,7 +13,7 @@ const LEAST_SPREAD = 4 * SECOND;
 const SLOWEST_BAR = 0.45;
 
 function RepBar({ rep, number, length }: { rep: Rep; number: number; length: number }) {
-  const work = dotted(formatMeters(rep.distanceM), formatTime(rep.timeTenths));
+  const work = formatEffort(rep);
   const split = formatTime(rep.splitTenths);
   const watts = formatWatts(rep.watts);
   const fastest = length === 1;

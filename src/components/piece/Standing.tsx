@@ -3,15 +3,10 @@ import { CHEVRON, ListRow } from '@/components/ui/ListRow';
 import { usePieces, useToday } from '@/hooks/useLogbook';
 import { dayOf } from '@/rowing/calendar';
 import { shortDate } from '@/rowing/dateLabels';
-import { bestAttempt, gapBetween, rivalsOf } from '@/rowing/history';
+import { bestAttempt, gapBetween, gapLine, rivalsOf } from '@/rowing/history';
 import type { Piece } from '@/rowing/piece';
 import { formatCount } from '@/rowing/wording';
 import { openWorkout } from './links';
-
-export function gapLine(piece: Piece, other: Piece): string {
-  const { text, unit } = gapBetween(piece, other);
-  return text + unit;
-}
 
 /** Where a piece stands among the attempts at its workout. */
 export function Standing({ piece }: { piece: Piece }) {

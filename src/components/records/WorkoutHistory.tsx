@@ -1,7 +1,6 @@
-import { gapLine } from '@/components/piece/Standing';
 import { Button } from '@/components/ui/Button';
 import { goBack, Title } from '@/components/ui/Headings';
-import { bestAttempt } from '@/rowing/history';
+import { bestAttempt, gapLine } from '@/rowing/history';
 import type { Log } from '@/rowing/piece';
 import type { Plan } from '@/rowing/plan';
 import { plural } from '@/rowing/wording';
