@@ -20,19 +20,15 @@ export interface BenchmarkGoal {
   updatedAt: number;
 }
 
-export const weeklyGoal = (target: number, updatedAt = 0): WeeklyGoal => ({
+export const weeklyGoal = (target: number): WeeklyGoal => ({
   kind: 'weeklyMeters',
   id: 'weeklyMeters',
   target,
-  updatedAt,
+  updatedAt: 0,
 });
 
-export function benchmarkGoal(
-  benchmarkId: BenchmarkId,
-  target: number,
-  updatedAt = 0,
-): BenchmarkGoal {
-  return { kind: 'benchmarkTime', id: 'benchmarkTime', benchmarkId, target, updatedAt };
+export function benchmarkGoal(benchmarkId: BenchmarkId, target: number): BenchmarkGoal {
+  return { kind: 'benchmarkTime', id: 'benchmarkTime', benchmarkId, target, updatedAt: 0 };
 }
 
 /** The percentage is cut down, so 100% means that the goal is met. */

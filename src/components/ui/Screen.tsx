@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, space } from '@/theme';
@@ -27,7 +27,7 @@ export function useContentPadding() {
   };
 }
 
-export function ScreenScroll(props: ScrollViewProps & { ref?: Ref<ScrollView> }) {
+export function ScreenScroll(props: ScrollViewProps) {
   const padding = useContentPadding();
   return (
     <ScrollView
