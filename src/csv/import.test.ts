@@ -190,7 +190,7 @@ test('a typed piece makes one row a likely duplicate', async () => {
   const typed = piece(2000, '7:10.5', { day: '2025-03-14' });
   const { rows } = await preview([file(row({ id: 1 }), row({ id: 2 }))], [typed]);
   expect(tally(rows).counts).toMatchObject({ likelyDuplicate: 1, new: 1 });
-  expect(tally(rows, new Set([rows[0]])).pieces).toHaveLength(2);
+  expect(tally(rows, new Set([rows[0].record.id])).pieces).toHaveLength(2);
 });
 
 test('a mangled file never fails unexplained, and gives only pieces that can be stored', async () => {

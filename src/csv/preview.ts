@@ -30,7 +30,11 @@ export interface Preview {
 export const isOptional = ({ outcome }: Pick<PreviewRow, 'outcome'>) =>
   outcome === 'likelyDuplicate' || outcome === 'withoutReps';
 
-export function tally(rows: readonly PreviewRow[], included: ReadonlySet<PreviewRow> = new Set()) {
+/** The rower's choices are record ids, because adding a file makes every row anew. */
+export const isIncluded = (row: PreviewRow, included: ReadonlySet<string>) =>
+  isOptional(row) && row.record !== null && included.has(row.record.id);
+
+export function tally(rows: readonly PreviewRow[], included: ReadonlySet<string> = new Set()) {
   const counts: Record<Outcome, number> = {
     new: 0,
     duplicate: 0,
@@ -42,7 +46,7 @@ export function tally(rows: readonly PreviewRow[], included: ReadonlySet<Preview
   };
   const records: LogRecord[] = [];
   for (const row of rows) {
-    const outcome = included.has(row) ? 'new' : row.outcome;
+    const outcome = isIncluded(row, included) ? 'new' : row.outcome;
     counts[outcome]++;
     if (outcome === 'new' && row.record) records.push(row.record);
   }

@@ -47,6 +47,19 @@ test('a likely duplicate is left out until it is included', async ({ app, page }
   await expect(app.at('import-confirm')).toHaveText('Import 3 pieces');
 });
 
+test('an included piece stays included, once, when more files are added', async ({ app, page }) => {
+  await app.open({ records: [twoK], device: PRO, path: '/import' });
+  await app.choose('import-pick', { 'season.csv': season });
+  await page.getByRole('switch').click();
+  await app.choose('import-pick', {
+    'copy.csv': season,
+    'next.csv': sampleLogbook([piece(6000, '24:00')], 60_000_000),
+  });
+  await expect(app.at('import-count-duplicate')).toHaveText('3');
+  await expect(app.at('import-confirm')).toHaveText('Import 4 pieces');
+  await expect(page.getByRole('switch')).toBeChecked();
+});
+
 test('export is free and works offline, and its files restore the log', async ({
   app,
   context,

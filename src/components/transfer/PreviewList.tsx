@@ -4,7 +4,14 @@ import { Card } from '@/components/ui/Card';
 import { CardList } from '@/components/ui/CardList';
 import { Readout, Readouts } from '@/components/ui/Readout';
 import { Eyebrow } from '@/components/ui/Text';
-import { isOptional, tally, type Outcome, type PreviewRow, type Tally } from '@/csv/preview';
+import {
+  isIncluded,
+  isOptional,
+  tally,
+  type Outcome,
+  type PreviewRow,
+  type Tally,
+} from '@/csv/preview';
 import { groupBy } from '@/rowing/groupBy';
 import { formatCount, plural } from '@/rowing/wording';
 import { PrChanges } from './PrChanges';
@@ -52,13 +59,14 @@ interface Props {
 }
 
 export function PreviewList({ kind, rows, severalFiles, refusals, pickButton, onConfirm }: Props) {
-  const [included, setIncluded] = useState<ReadonlySet<PreviewRow>>(new Set());
+  const [included, setIncluded] = useState<ReadonlySet<string>>(new Set());
   const total = tally(rows, included);
   const groups = groupBy(rows, ({ outcome }) => outcome);
 
-  function toggle(row: PreviewRow) {
+  function toggle({ record }: PreviewRow) {
+    if (!record) return;
     const next = new Set(included);
-    if (!next.delete(row)) next.add(row);
+    if (!next.delete(record.id)) next.add(record.id);
     setIncluded(next);
   }
 
@@ -70,7 +78,7 @@ export function PreviewList({ kind, rows, severalFiles, refusals, pickButton, on
         <PreviewLine
           row={row}
           nameFile={severalFiles}
-          included={included.has(row)}
+          included={isIncluded(row, included)}
           onToggle={() => toggle(row)}
         />
       )}
